@@ -1,0 +1,2 @@
+export type Unsubscribe = () => void;
+export type Subscribe<T> = (listener: (value: T) => void) => Unsubscribe;

@@ -1,0 +1,31 @@
+import * as z from 'zod/mini';
+
+/** The `code` of a rejected service call. */
+export const errorCodeSchema = z.enum([
+  'NOT_INSTALLED',
+  'LAUNCH_FAILED',
+  'VISIBILITY_DENIED',
+  'UNSUPPORTED',
+  'NEEDS_PERMISSION',
+  'SERVICE_FAILED',
+  'NO_SESSION',
+  'VPN_DENIED',
+  'PRIVATE_DNS_STRICT',
+  'SERVER_UNREACHABLE',
+  'OFFLINE',
+  'CONSENT_DENIED',
+  'CONSENT_TIMEOUT',
+  'BUSY',
+  'LOW_STORAGE',
+  'ENCODER_FAILED',
+  'CAPTURE_FAILED',
+  'NOT_FOUND',
+  'UNKNOWN',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+const codedErrorSchema = z.object({ code: errorCodeSchema });
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return codedErrorSchema.safeParse(error).data?.code ?? 'UNKNOWN';
+}
