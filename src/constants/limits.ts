@@ -18,3 +18,10 @@ export const DNS_TIMEOUT_MS = 2000;
 export const LOG_MAX_ENTRIES = 200;
 export const HISTORY_DAY_COUNT = 7;
 export const HISTORY_PAGE_SIZE = 30;
+export const GALLERY_PAGE_SIZE = 60;
+
+/** A virtualized list mounts this many screens of rows: the visible one and one on each side. */
+export const LIST_WINDOW_SIZE = 3;
+
+/** Where a brightness or volume slider starts when the player first sets a level. */
+export const INITIAL_LEVEL_PERCENT = 60;

@@ -32,6 +32,10 @@ export const captureStatusSchema = z.enum([
 ]);
 export type CaptureStatus = z.infer<typeof captureStatusSchema>;
 
+export function isRecordingStatus(status: CaptureStatus): boolean {
+  return status === 'recording' || status === 'stopping';
+}
+
 export const captureStateSchema = z.object({
   status: captureStatusSchema,
   progress: recordingProgressSchema,

@@ -8,3 +8,9 @@ export function createRangeSchema({ min, max }: Range): z.ZodMiniNumberFormat {
 export const percentSchema = createRangeSchema(PERCENT_RANGE);
 export const colorSchema = z.string().check(z.regex(/^#[0-9a-f]{6}$/i));
 export const dateTimeSchema = z.iso.datetime();
+
+/** SQLite stores a boolean as 0 or 1. */
+export const flagSchema = z.pipe(
+  z.literal([0, 1]),
+  z.transform(value => value === 1),
+);

@@ -1,0 +1,26 @@
+const SYMBOL_PATTERN = /[™®©]/g;
+const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u2000-\u206f]/g;
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_SPELLINGS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+const LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_SPELLINGS).join('')}]`, 'g');
+
+/** Removes the differences that a search ignores: case, accents, width, spaces and punctuation. */
+export function toSearchKey(text: string): string {
+  return text
+    .replace(SYMBOL_PATTERN, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENT_PATTERN, '')
+    .replace(SEPARATOR_PATTERN, '')
+    .replace(LETTER_PATTERN, letter => LETTER_SPELLINGS[letter]);
+}

@@ -1,0 +1,101 @@
+import * as z from 'zod/mini';
+import { DNS_NAME_MAX_LENGTH } from '../constants/limits';
+import type { DnsServer } from '../types/vpn';
+
+export type DnsForm = Record<keyof DnsServer, string>;
+export type DnsFormErrors = Partial<DnsForm>;
+
+interface DnsFormResult {
+  /** Null when `errors` has an entry. */
+  server: DnsServer | null;
+  errors: DnsFormErrors;
+}
+
+const TUNNEL_ADDRESSES = ['192.0.2.1', '192.0.2.2'];
+
+/** Some number keyboards have no dot, and East Asian keyboards type full-width characters. */
+function normalizeAddress(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
+    .replace(/\s*[.,。]\s*/g, '.')
+    .trim();
+}
+
+/** True until the fourth number begins. */
+export function isIncompleteAddress(text: string): boolean {
+  return /^(\d+\.){0,2}(\d+\.?)?$/.test(normalizeAddress(text));
+}
+
+function findSyntaxError(address: string): string | undefined {
+  const octets = address.split('.');
+  if (z.ipv4().safeParse(address).success) {
+    return undefined;
+  }
+  if (/^[\d.]+[:#]\d+$/.test(address)) {
+    return 'Leave out the port. Port 53 is always used.';
+  }
+  if (/[a-z:]/i.test(address)) {
+    return 'Use an IPv4 address, not a name or an IPv6 address.';
+  }
+  if (octets.length !== 4 || !octets.every(octet => /^\d+$/.test(octet))) {
+    return 'Enter four numbers with dots between them.';
+  }
+  if (octets.some(octet => Number(octet) > 255)) {
+    return 'Each number must be from 0 to 255.';
+  }
+  return 'Remove the leading zeros.';
+}
+
+function findReservedRangeError(address: string): string | undefined {
+  const firstOctet = Number(address.split('.')[0]);
+  if (firstOctet === 0) {
+    return 'An address that starts with 0 isn’t a server.';
+  }
+  if (firstOctet === 127) {
+    return 'That is a loopback address: it points at this phone.';
+  }
+  if (address === '255.255.255.255') {
+    return 'That is the broadcast address, not a server.';
+  }
+  if (firstOctet >= 240) {
+    return 'That address is reserved, so no server can have it.';
+  }
+  if (firstOctet >= 224) {
+    return 'That is a multicast address, not a server.';
+  }
+  return TUNNEL_ADDRESSES.includes(address) ? 'Net Optimizer itself uses that address.' : undefined;
+}
+
+function findAddressError(address: string): string | undefined {
+  return findSyntaxError(address) ?? findReservedRangeError(address);
+}
+
+function findSecondaryError(secondary: string, primary: string): string | undefined {
+  const duplicateError = 'Same as the primary address. Change it or leave it empty.';
+  return findAddressError(secondary) ?? (secondary === primary ? duplicateError : undefined);
+}
+
+function findNameError(name: string, otherNames: string[]): string | undefined {
+  if (name === '') {
+    return 'Enter a name.';
+  }
+  if (Array.from(name).length > DNS_NAME_MAX_LENGTH) {
+    return `Use ${DNS_NAME_MAX_LENGTH} characters or fewer.`;
+  }
+  const isDuplicate = otherNames.some(other => other.toLowerCase() === name.toLowerCase());
+  return isDuplicate ? 'Another server has this name.' : undefined;
+}
+
+export function validateDnsForm(form: DnsForm, otherNames: string[]): DnsFormResult {
+  const name = form.name.normalize('NFC').replace(/\s+/g, ' ').trim();
+  const primary = normalizeAddress(form.primary);
+  const secondary = normalizeAddress(form.secondary) || null;
+  const errors: DnsFormErrors = {
+    name: findNameError(name, otherNames),
+    primary: primary === '' ? 'Enter the primary address.' : findAddressError(primary),
+    secondary: secondary === null ? undefined : findSecondaryError(secondary, primary),
+  };
+  const isValid = Object.values(errors).every(error => error === undefined);
+  return { server: isValid ? { name, primary, secondary } : null, errors };
+}
