@@ -1,0 +1,22 @@
+import * as z from 'zod/mini';
+import type { OverlayService } from '../services/OverlayService';
+import { liveSessionSchema, overlayStateSchema, sessionSummarySchema } from '../types/session';
+import { parseEvents } from './parseEvents';
+import NativeOverlay from './specs/NativeOverlay';
+
+export const overlay: OverlayService = {
+  startSession: config => NativeOverlay.startSession(config),
+  endSession: () => NativeOverlay.endSession(),
+  getState: async () => overlayStateSchema.parse(await NativeOverlay.getState()),
+  setSwitch: (name, isOn) => NativeOverlay.setSwitch(name, isOn),
+  updatePreferences: preferences => NativeOverlay.updatePreferences(preferences),
+  closePanel: () => NativeOverlay.closePanel(),
+  showMessage: text => NativeOverlay.showMessage(text),
+  getEndedSessions: async () =>
+    z.array(sessionSummarySchema).parse(await NativeOverlay.getEndedSessions()),
+  acknowledgeSession: sessionId => NativeOverlay.acknowledgeSession(sessionId),
+  onStateChanged: parseEvents(NativeOverlay.onStateChanged, overlayStateSchema),
+  onSessionActive: parseEvents(NativeOverlay.onSessionActive, liveSessionSchema),
+  onSessionEnded: parseEvents(NativeOverlay.onSessionEnded, sessionSummarySchema),
+  onServiceDied: parseEvents(NativeOverlay.onServiceDied, sessionSummarySchema),
+};

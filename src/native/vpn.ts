@@ -1,0 +1,15 @@
+import type { VpnService } from '../services/VpnService';
+import { vpnConflictsSchema, vpnStateSchema } from '../types/vpn';
+import { parseEvents } from './parseEvents';
+import NativeVpn from './specs/NativeVpn';
+
+export const vpn: VpnService = {
+  startTunnel: (server, ownerSessionId) => NativeVpn.startTunnel(server, ownerSessionId),
+  stopTunnel: () => NativeVpn.stopTunnel(),
+  setServer: server => NativeVpn.setServer(server),
+  getState: async () => vpnStateSchema.parse(await NativeVpn.getState()),
+  getConflicts: async () => vpnConflictsSchema.parse(await NativeVpn.getConflicts()),
+  measureServer: address => NativeVpn.measureServer(address),
+  measureNetworkResolver: () => NativeVpn.measureNetworkResolver(),
+  onStateChanged: parseEvents(NativeVpn.onStateChanged, vpnStateSchema),
+};
