@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { layout } from '../../components/layoutStyles';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TabHeader } from '../../components/TabHeader';
+import { useStores } from '../../hooks/useStores';
+import { isRecordingStatus } from '../../types/capture';
+import { CaptureButtons } from './CaptureButtons';
+import { RecordingCard } from './RecordingCard';
+import { RecordingOptionsCard } from './RecordingOptionsCard';
+
+const KIND_SEGMENTS = [
+  { value: null, label: 'All' },
+  { value: 'video', label: 'Videos' },
+  { value: 'screenshot', label: 'Screenshots' },
+] as const;
+
+export function CaptureHeader(): ReactNode {
+  const { capture } = useStores();
+  const isRecording = useStore(capture.state, state => isRecordingStatus(state.status));
+  return (
+    <View style={layout.stack}>
+      <TabHeader title="Capture" />
+      <CaptureButtons />
+      {isRecording ? <RecordingCard /> : <RecordingOptionsCard />}
+      <KindFilter />
+    </View>
+  );
+}
+
+function KindFilter(): ReactNode {
+  const { gallery } = useStores();
+  const kind = useStore(gallery.state, state => state.kind);
+  const hasCaptures = useStore(gallery.state, state => state.captures.length > 0);
+  if (kind === null && !hasCaptures) {
+    return null;
+  }
+  return (
+    <SegmentedControl
+      label="Show"
+      segments={KIND_SEGMENTS}
+      value={kind}
+      onChange={newKind => gallery.filterByKind(newKind)}
+    />
+  );
+}
