@@ -1,0 +1,4 @@
+import { TextInput } from 'react-native';
+
+// The sheet's text input calls currentlyFocusedInput, which react-native-web has under an older name.
+Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
