@@ -14,7 +14,7 @@ type Row = Record<string, SqlValue>;
 
 const MINUTE_MS = 60_000;
 const SESSION_INTERVAL_MS = 11 * 60 * MINUTE_MS;
-const SESSION_MINUTES = [72, 38, 95, 21, 54, 12, 66, 43, 29, 80, 17];
+const SESSION_MINUTES = [72, 18, 95, 41, 24, 12, 66, 43, 9, 14, 47];
 const VIDEO_SECONDS = [161, 38, 12, 754, 95];
 const CAPTURES_PER_SESSION = 2;
 

@@ -39,6 +39,10 @@ select {
 .phone input {
   outline: none;
 }
+/* A browser scrolls `overflow: hidden` to reveal a focused input, which would displace a sheet. */
+.phone [aria-modal] > div {
+  overflow: clip;
+}
 .phone.framed {
   border-radius: 32px;
 }
@@ -64,6 +68,12 @@ select {
   background: none;
   font-size: 12px;
   line-height: 48px;
+}
+.game-caption {
+  bottom: 28px;
+  max-width: 60%;
+  line-height: 16px;
+  margin-bottom: 16px;
 }
 .game-exit {
   right: 0;

@@ -8,7 +8,6 @@ import {
   COMPACT_FONT_SCALE,
   radii,
   sizes,
-  spacing,
   typography,
 } from '../constants/theme';
 import { usePressScale } from '../hooks/usePressScale';
@@ -78,5 +77,5 @@ const styles = StyleSheet.create({
   button: { borderRadius: radii.control },
   dashed: { borderStyle: 'dashed' },
   content: { minHeight: sizes.touchTarget },
-  label: { ...typography.button, letterSpacing: 0, marginRight: spacing.gutter },
+  label: { ...typography.button, letterSpacing: 0 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AnimatedCircularProgress } from 'react-native-circular-progress';
+import { CircularProgress } from 'react-native-circular-progress';
 import { AppText } from '../components/AppText';
 import { layout } from '../components/layoutStyles';
 import { colors } from '../constants/theme';
@@ -18,14 +18,12 @@ export function Gauge({ label, percent }: GaugeProps): ReactNode {
   const valueText = percent === null ? NOT_AVAILABLE : `${fill}%`;
   return (
     <View accessible role="img" aria-label={`${label} ${valueText}`}>
-      {/* Its animation renders in JavaScript on every frame, which the game would pay for. */}
-      <AnimatedCircularProgress
-        duration={0}
+      {/* The animated variant renders in JavaScript on every frame, which takes CPU from the game. */}
+      <CircularProgress
         size={84}
         width={6}
         rotation={0}
         fill={fill}
-        prefill={fill}
         tintColor={fill >= WARNING_PERCENT ? colors.warning : colors.accent}
         backgroundColor={colors.controlBorder}
       />

@@ -52,7 +52,7 @@ function Panel({
   const isLandscape = orientation === 'landscape';
 
   useEffect(() => {
-    panel.loadSystemSettings();
+    panel.refreshDeviceState();
     return () => panel.clearReadings();
   }, [panel]);
 

@@ -30,10 +30,11 @@ export class PanelStore {
     context.services.stats.onSample(sample => this.state.setState({ sample }));
   }
 
-  async loadSystemSettings(): Promise<void> {
-    await this.context.messages.runOrReport('Couldn’t read brightness and volume.', async () =>
-      this.state.setState({ system: await this.context.services.settingsControl.getSettings() }),
-    );
+  async refreshDeviceState(): Promise<void> {
+    await Promise.all([
+      this.loadSystemSettings(),
+      this.context.messages.runOrLog('permissions.getStatus', () => this.permissions.loadStatus()),
+    ]);
   }
 
   /** Native code stops sampling when the panel closes. */
@@ -88,6 +89,12 @@ export class PanelStore {
         await this.settings.saveHudLayer(name, isOn);
       }
     });
+  }
+
+  private async loadSystemSettings(): Promise<void> {
+    await this.context.messages.runOrReport('Couldn’t read brightness and volume.', async () =>
+      this.state.setState({ system: await this.context.services.settingsControl.getSettings() }),
+    );
   }
 
   private async changeSetting(

@@ -1,10 +1,12 @@
 import type { OverlayPreferences } from '../types/session';
-import { sessionSwitchSchema } from '../types/tools';
 import { isSameJson } from '../utils/equality';
 import { buildOverlayPreferences } from '../utils/sessionConfig';
 import { getSessionInputs, type SessionInputStores } from './getSessionInputs';
 import type { SessionStore } from './SessionStore';
 import type { StoreContext } from './StoreContext';
+
+/** The switches that can stay on while the player is in the app. The touch lock lifts by itself. */
+const PERSISTENT_SWITCHES = ['meterInfo', 'crosshair', 'soundViz', 'rotationLock'] as const;
 
 /** Applies settings that the player changes in the app to the session that is already live. */
 export function syncLiveSession(
@@ -25,8 +27,8 @@ export function syncLiveSession(
       lastUpdate = update;
     }
     // The panel has no tile for a tool that is not offered, so its switch must not stay on.
-    for (const name of sessionSwitchSchema.options) {
-      if (name !== 'idleMode' && session.switches[name] && !inputs.profile.tools[name]) {
+    for (const name of PERSISTENT_SWITCHES) {
+      if (session.switches[name] && !inputs.profile.tools[name]) {
         await services.overlay.setSwitch(name, false);
       }
     }

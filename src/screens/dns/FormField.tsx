@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { AppText } from '../../components/AppText';
@@ -9,7 +9,6 @@ interface FormFieldProps {
   label: string;
   placeholder: string;
   inputMode: 'text' | 'decimal';
-  /** Uncontrolled, because a Portal delivers props one render late, which would move the cursor. */
   defaultValue: string;
   error: string | undefined;
   onChangeText: (text: string) => void;
@@ -21,7 +20,21 @@ function renderSheetInput(props: ComponentProps<typeof BottomSheetTextInput>): R
   return <BottomSheetTextInput {...props} />;
 }
 
-export function FormField({ label, error, ...inputProps }: FormFieldProps): ReactNode {
+export function FormField({
+  label,
+  error,
+  defaultValue,
+  onChangeText,
+  ...inputProps
+}: FormFieldProps): ReactNode {
+  // The text is local, because a Portal delivers props one render late, which would move the cursor.
+  const [text, setText] = useState(defaultValue);
+
+  function handleChangeText(newText: string): void {
+    setText(newText);
+    onChangeText(newText);
+  }
+
   return (
     <View style={styles.field}>
       <AppText variant="label" color="textSecondary">
@@ -29,6 +42,8 @@ export function FormField({ label, error, ...inputProps }: FormFieldProps): Reac
       </AppText>
       <TextInput
         {...inputProps}
+        value={text}
+        onChangeText={handleChangeText}
         mode="outlined"
         aria-label={label}
         error={error !== undefined}
@@ -48,5 +63,5 @@ const styles = StyleSheet.create({
   field: { gap: spacing.tiny },
   outline: { borderRadius: radii.control, backgroundColor: colors.control },
   // The reserved line keeps the buttons still when an error appears under a finger.
-  error: { minHeight: 20 },
+  error: { minHeight: 26 },
 });
