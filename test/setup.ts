@@ -11,6 +11,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-08T21:14:00') });
   for (const method of ['error', 'warn'] as const) {
