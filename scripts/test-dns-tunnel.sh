@@ -34,16 +34,26 @@ wait_until_answering() {
   done
 }
 
-# Usage: assert_dig_output TEST_NAME EXPECTED_PATTERN DIG_ARGUMENT...
-assert_dig_output() {
-  local output
-  output=$(query_server "$RESOLVER" "${@:3}") || true
-  if [[ $output =~ $2 ]]; then
+# Usage: assert_match TEST_NAME EXPECTED_PATTERN ACTUAL_TEXT
+assert_match() {
+  if [[ $3 =~ $2 ]]; then
     echo "ok - $1"
   else
-    printf 'not ok - %s\nexpected /%s/ in:\n%s\n' "$1" "$2" "$output"
+    printf 'not ok - %s\nexpected /%s/ in:\n%s\n' "$@"
     failure_count=$((failure_count + 1))
   fi
+}
+
+# Usage: assert_dig_output TEST_NAME EXPECTED_PATTERN DIG_ARGUMENT...
+assert_dig_output() {
+  assert_match "$1" "$2" "$(query_server "$RESOLVER" "${@:3}")"
+}
+
+# Prints the number of engine threads in process $1 and how often they have blocked.
+count_wakeups() {
+  awk '/^Name:/ { is_engine = $2 ~ /^dns-(reader|loop)$/ }
+    is_engine && /^voluntary_ctxt_switches:/ { thread_count++; wakeup_count += $2 }
+    END { print thread_count " threads, " wakeup_count " wake-ups" }' /proc/"$1"/task/*/status
 }
 
 # $1 is "add" or "delete".
@@ -62,7 +72,10 @@ start_upstream "$PRIMARY"
 primary_pid=$!
 start_upstream "$SECONDARY"
 secondary_pid=$!
+# Router solicitations on the new device would wake the engine.
+if [[ -d /proc/sys/net/ipv6 ]]; then echo 1 >/proc/sys/net/ipv6/conf/default/disable_ipv6; fi
 socat TUN:192.0.2.1/30,iff-no-pi,iff-up EXEC:"scripts/run-dns-engine.sh $PRIMARY $SECONDARY",nofork &
+engine_pid=$!
 for server in "$PRIMARY" "$SECONDARY" "$RESOLVER"; do wait_until_answering "$server"; done
 
 assert_dig_output 'resolves a name' "^$GAME_ADDRESS\$" +short game.test
@@ -81,5 +94,10 @@ stop_process "$primary_pid"
 assert_dig_output 'resolves without the primary' "^$GAME_ADDRESS\$" +short game.test
 stop_process "$secondary_pid"
 assert_dig_output 'answers SERVFAIL when both servers are silent' 'status: SERVFAIL' game.test
+
+sleep 1
+wakeups_before_idle=$(count_wakeups "$engine_pid")
+sleep 3
+assert_match 'does not wake while idle' "^2 threads, ${wakeups_before_idle#*, }\$" "$(count_wakeups "$engine_pid")"
 
 ((failure_count == 0))
