@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { CaptureService } from '../services/CaptureService';
 import {
   audioSourcesSchema,
@@ -12,13 +12,13 @@ import { parseEvents } from './parseEvents';
 import NativeCapture from './specs/NativeCapture';
 
 export const capture: CaptureService = {
-  takeScreenshot: async () => captureResultSchema.parse(await NativeCapture.takeScreenshot()),
+  takeScreenshot: async () => v.parse(captureResultSchema, await NativeCapture.takeScreenshot()),
   startRecording: async (options, ownerSessionId) =>
-    audioSourcesSchema.parse(await NativeCapture.startRecording(options, ownerSessionId)),
+    v.parse(audioSourcesSchema, await NativeCapture.startRecording(options, ownerSessionId)),
   stopRecording: () => NativeCapture.stopRecording(),
-  getState: async () => captureStateSchema.parse(await NativeCapture.getState()),
+  getState: async () => v.parse(captureStateSchema, await NativeCapture.getState()),
   getFinishedCaptures: async () =>
-    z.array(captureResultSchema).parse(await NativeCapture.getFinishedCaptures()),
+    v.parse(v.array(captureResultSchema), await NativeCapture.getFinishedCaptures()),
   acknowledgeCapture: id => NativeCapture.acknowledgeCapture(id),
   onStateChanged: parseEvents(NativeCapture.onStateChanged, captureStateSchema),
   onProgress: parseEvents(NativeCapture.onProgress, recordingProgressSchema),

@@ -1,13 +1,13 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { LauncherService } from '../services/LauncherService';
 import { appDetailsSchema, appIconSchema, installedAppSchema } from '../types/apps';
 import NativeLauncher from './specs/NativeLauncher';
 
 export const launcher: LauncherService = {
-  listApps: async () => z.array(installedAppSchema).parse(await NativeLauncher.listApps()),
+  listApps: async () => v.parse(v.array(installedAppSchema), await NativeLauncher.listApps()),
   describeApps: async packageNames =>
-    z.array(appDetailsSchema).parse(await NativeLauncher.describeApps(packageNames)),
-  loadIcon: async packageName => appIconSchema.parse(await NativeLauncher.loadIcon(packageName)),
+    v.parse(v.array(appDetailsSchema), await NativeLauncher.describeApps(packageNames)),
+  loadIcon: async packageName => v.parse(appIconSchema, await NativeLauncher.loadIcon(packageName)),
   launchApp: packageName => NativeLauncher.launchApp(packageName),
   clearIconCache: () => NativeLauncher.clearIconCache(),
 };

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { OverlayService } from '../services/OverlayService';
 import { liveSessionSchema, overlayStateSchema, sessionSummarySchema } from '../types/session';
 import { parseEvents } from './parseEvents';
@@ -7,13 +7,13 @@ import NativeOverlay from './specs/NativeOverlay';
 export const overlay: OverlayService = {
   startSession: config => NativeOverlay.startSession(config),
   endSession: () => NativeOverlay.endSession(),
-  getState: async () => overlayStateSchema.parse(await NativeOverlay.getState()),
+  getState: async () => v.parse(overlayStateSchema, await NativeOverlay.getState()),
   setSwitch: (name, isOn) => NativeOverlay.setSwitch(name, isOn),
   updatePreferences: preferences => NativeOverlay.updatePreferences(preferences),
   closePanel: () => NativeOverlay.closePanel(),
   showMessage: text => NativeOverlay.showMessage(text),
   getEndedSessions: async () =>
-    z.array(sessionSummarySchema).parse(await NativeOverlay.getEndedSessions()),
+    v.parse(v.array(sessionSummarySchema), await NativeOverlay.getEndedSessions()),
   acknowledgeSession: sessionId => NativeOverlay.acknowledgeSession(sessionId),
   onStateChanged: parseEvents(NativeOverlay.onStateChanged, overlayStateSchema),
   onSessionActive: parseEvents(NativeOverlay.onSessionActive, liveSessionSchema),

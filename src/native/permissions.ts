@@ -4,6 +4,7 @@ import {
   request,
   requestNotifications,
 } from 'react-native-permissions';
+import * as v from 'valibot';
 import type { PermissionService } from '../services/PermissionService';
 import { permissionStatusSchema, type RuntimePermission } from '../types/permissions';
 import NativePermissions from './specs/NativePermissions';
@@ -15,7 +16,7 @@ async function showDialog(permission: RuntimePermission): Promise<PermissionStat
 }
 
 export const permissions: PermissionService = {
-  getStatus: async () => permissionStatusSchema.parse(await NativePermissions.getStatus()),
+  getStatus: async () => v.parse(permissionStatusSchema, await NativePermissions.getStatus()),
   openSettings: page => NativePermissions.openSettings(page),
   requestPermission: async permission => {
     const status = await showDialog(permission);

@@ -1,10 +1,11 @@
+import * as v from 'valibot';
 import type { SettingsControlService } from '../services/SettingsControlService';
 import { type SystemSettings, systemSettingsSchema } from '../types/systemSettings';
 import { parseEvents } from './parseEvents';
 import NativeSettingsControl from './specs/NativeSettingsControl';
 
 async function parseSettings(payload: Promise<unknown>): Promise<SystemSettings> {
-  return systemSettingsSchema.parse(await payload);
+  return v.parse(systemSettingsSchema, await payload);
 }
 
 export const settingsControl: SettingsControlService = {

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { type Crosshair, crosshairSchema } from '../types/crosshair';
 import { type Settings, settingsSchema } from '../types/settings';
 import type { Database } from './Database';
@@ -8,7 +9,7 @@ export class SettingsRepository {
 
   async getSettings(): Promise<Settings> {
     const [row = {}] = await this.database.execute('SELECT * FROM GameModeSettings');
-    return settingsSchema.parse({
+    return v.parse(settingsSchema, {
       ...row,
       tools: parseJsonColumn(row.tools),
       hudLayers: parseJsonColumn(row.hudLayers),
@@ -31,7 +32,7 @@ export class SettingsRepository {
     const [row = {}] = await this.database.execute(
       'SELECT * FROM CrosshairConfig WHERE isActive = 1',
     );
-    return crosshairSchema.parse(row);
+    return v.parse(crosshairSchema, row);
   }
 
   async saveCrosshair(crosshair: Crosshair): Promise<void> {

@@ -1,11 +1,11 @@
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { SqlRow, SqlValue } from '../services/DatabaseService';
 
 /** Skips each row that `schema` rejects. The row stays in the database. */
-export function parseRows<T>(schema: z.ZodMiniType<T>, rows: SqlRow[]): T[] {
+export function parseRows<T>(schema: v.GenericSchema<unknown, T>, rows: SqlRow[]): T[] {
   return rows.flatMap(row => {
-    const result = schema.safeParse(row);
-    return result.success ? [result.data] : [];
+    const result = v.safeParse(schema, row);
+    return result.success ? [result.output] : [];
   });
 }
 
@@ -31,6 +31,10 @@ export interface Page<T> {
 }
 
 /** `rows` must be the result of a query with `LIMIT limit + 1`. */
-export function parsePage<T>(schema: z.ZodMiniType<T>, rows: SqlRow[], limit: number): Page<T> {
+export function parsePage<T>(
+  schema: v.GenericSchema<unknown, T>,
+  rows: SqlRow[],
+  limit: number,
+): Page<T> {
   return { records: parseRows(schema, rows.slice(0, limit)), hasMore: rows.length > limit };
 }

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import * as v from 'valibot';
 import { DNS_PRESETS } from '../constants/dnsPresets';
 import { SAVE_FAILED } from '../constants/errorMessages';
 import type { DnsRepository } from '../storage/DnsRepository';
@@ -17,7 +18,7 @@ interface DnsState {
   networkLatencyMs: number | null;
 }
 
-const DEFAULT_PROFILE = dnsProfileSchema.parse(DNS_PRESETS[0]);
+const DEFAULT_PROFILE = v.parse(dnsProfileSchema, DNS_PRESETS[0]);
 
 /** DNS profiles and their latency test. Each write returns whether it succeeded. */
 export class DnsStore {

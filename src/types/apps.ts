@@ -1,24 +1,24 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { colorSchema } from './primitives';
 
-export const installedAppSchema = z.object({
-  packageName: z.string(),
-  label: z.string(),
-  isGame: z.boolean(),
+export const installedAppSchema = v.object({
+  packageName: v.string(),
+  label: v.string(),
+  isGame: v.boolean(),
 });
-export type InstalledApp = z.infer<typeof installedAppSchema>;
+export type InstalledApp = v.InferOutput<typeof installedAppSchema>;
 
 /** A downscaled icon file. `uri` changes when the package is updated. */
-export const appIconSchema = z.object({
-  uri: z.string(),
+export const appIconSchema = v.object({
+  uri: v.string(),
   accentColor: colorSchema,
 });
-export type AppIcon = z.infer<typeof appIconSchema>;
+export type AppIcon = v.InferOutput<typeof appIconSchema>;
 
-export const appDetailsSchema = z.object({
-  packageName: z.string(),
-  label: z.string(),
+export const appDetailsSchema = v.object({
+  packageName: v.string(),
+  label: v.string(),
   /** Null when the icon could not be rendered. */
-  icon: z.nullable(appIconSchema),
+  icon: v.nullable(appIconSchema),
 });
-export type AppDetails = z.infer<typeof appDetailsSchema>;
+export type AppDetails = v.InferOutput<typeof appDetailsSchema>;

@@ -1,83 +1,89 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { errorCodeSchema } from './errors';
+import { integerSchema } from './primitives';
 
-export const captureKindSchema = z.enum(['screenshot', 'video']);
-export type CaptureKind = z.infer<typeof captureKindSchema>;
+export const captureKindSchema = v.picklist(['screenshot', 'video']);
+export type CaptureKind = v.InferOutput<typeof captureKindSchema>;
 
-export const resolutionSchema = z.enum(['native', '720p', '480p']);
-export const videoOrientationSchema = z.enum(['auto', 'landscape', 'portrait']);
+export const resolutionSchema = v.picklist(['native', '720p', '480p']);
+export const videoOrientationSchema = v.picklist(['auto', 'landscape', 'portrait']);
 
-export const recordingOptionsSchema = z.object({
+export const recordingOptionsSchema = v.object({
   resolution: resolutionSchema,
-  fps: z.literal([30, 60]),
+  fps: v.picklist([30, 60]),
   orientation: videoOrientationSchema,
-  gameAudio: z.boolean(),
-  mic: z.boolean(),
+  gameAudio: v.boolean(),
+  mic: v.boolean(),
 });
-export type RecordingOptions = z.infer<typeof recordingOptionsSchema>;
+export type RecordingOptions = v.InferOutput<typeof recordingOptionsSchema>;
 
-export const recordingProgressSchema = z.object({
-  seconds: z.int(),
-  bytes: z.int(),
+export const recordingProgressSchema = v.object({
+  seconds: integerSchema,
+  bytes: integerSchema,
 });
-export type RecordingProgress = z.infer<typeof recordingProgressSchema>;
+export type RecordingProgress = v.InferOutput<typeof recordingProgressSchema>;
 
 /** `screenshot` and `starting` include the time that the consent dialog is open. */
-export const captureStatusSchema = z.enum([
+export const captureStatusSchema = v.picklist([
   'idle',
   'screenshot',
   'starting',
   'recording',
   'stopping',
 ]);
-export type CaptureStatus = z.infer<typeof captureStatusSchema>;
+export type CaptureStatus = v.InferOutput<typeof captureStatusSchema>;
 
 export function isRecordingStatus(status: CaptureStatus): boolean {
   return status === 'recording' || status === 'stopping';
 }
 
-export const captureStateSchema = z.object({
+export const captureStateSchema = v.object({
   status: captureStatusSchema,
   progress: recordingProgressSchema,
 });
-export type CaptureState = z.infer<typeof captureStateSchema>;
+export type CaptureState = v.InferOutput<typeof captureStateSchema>;
 
 /** The audio sources that a recording opened, which can be fewer than requested. */
-export const audioSourcesSchema = z.object({
-  gameAudio: z.boolean(),
-  mic: z.boolean(),
+export const audioSourcesSchema = v.object({
+  gameAudio: v.boolean(),
+  mic: v.boolean(),
 });
-export type AudioSources = z.infer<typeof audioSourcesSchema>;
+export type AudioSources = v.InferOutput<typeof audioSourcesSchema>;
 
-export const captureResultSchema = z.object({
+export const captureResultSchema = v.object({
   /** A UUID, which makes the database write idempotent. */
-  id: z.string(),
+  id: v.string(),
   kind: captureKindSchema,
   /** Spelled exactly as MediaLibraryService.listUris spells it. */
-  uri: z.string(),
-  createdAtMs: z.number(),
-  durationSec: z.nullable(z.int()),
-  sizeBytes: z.int(),
+  uri: v.string(),
+  createdAtMs: v.number(),
+  durationSec: v.nullable(integerSchema),
+  sizeBytes: integerSchema,
   /** The session that was live at the start, else the first one that began during the recording. */
-  sessionId: z.nullable(z.string()),
+  sessionId: v.nullable(v.string()),
   /** True for a recording that was published after process death. */
-  isRecovered: z.boolean(),
+  isRecovered: v.boolean(),
 });
-export type CaptureResult = z.infer<typeof captureResultSchema>;
+export type CaptureResult = v.InferOutput<typeof captureResultSchema>;
 
-export const stopReasonSchema = z.enum(['user', 'maxDuration', 'lowStorage', 'projectionStopped']);
-export type StopReason = z.infer<typeof stopReasonSchema>;
+export const stopReasonSchema = v.picklist([
+  'user',
+  'maxDuration',
+  'lowStorage',
+  'projectionStopped',
+]);
+export type StopReason = v.InferOutput<typeof stopReasonSchema>;
 
 /** `capture` is null when no frame was written. */
-export const recordingStoppedSchema = z.object({
+export const recordingStoppedSchema = v.object({
   reason: stopReasonSchema,
-  capture: z.nullable(captureResultSchema),
+  capture: v.nullable(captureResultSchema),
 });
-export type RecordingStopped = z.infer<typeof recordingStoppedSchema>;
+export type RecordingStopped = v.InferOutput<typeof recordingStoppedSchema>;
 
 /** `capture` holds what was recorded before the failure. */
-export const recordingErrorSchema = z.object({
+export const recordingErrorSchema = v.object({
   code: errorCodeSchema,
-  capture: z.nullable(captureResultSchema),
+  capture: v.nullable(captureResultSchema),
 });
-export type RecordingError = z.infer<typeof recordingErrorSchema>;
+export type RecordingError = v.InferOutput<typeof recordingErrorSchema>;

@@ -1,16 +1,16 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { captureKindSchema } from './capture';
-import { dateTimeSchema } from './primitives';
+import { dateTimeSchema, integerSchema } from './primitives';
 
-export const captureFileSchema = z.object({
-  id: z.string(),
+export const captureFileSchema = v.object({
+  id: v.string(),
   kind: captureKindSchema,
-  uri: z.string(),
-  createdAt: z.catch(z.nullable(dateTimeSchema), null),
-  durationSec: z.catch(z.nullable(z.int()), null),
-  sizeBytes: z.catch(z.nullable(z.int()), null),
-  sessionId: z.catch(z.nullable(z.string()), null),
+  uri: v.string(),
+  createdAt: v.fallback(v.nullable(dateTimeSchema), null),
+  durationSec: v.fallback(v.nullable(integerSchema), null),
+  sizeBytes: v.fallback(v.nullable(integerSchema), null),
+  sessionId: v.fallback(v.nullable(v.string()), null),
   /** Joined from the capture's session. */
-  gameLabel: z.catch(z.nullable(z.string()), null),
+  gameLabel: v.fallback(v.nullable(v.string()), null),
 });
-export type CaptureFile = z.infer<typeof captureFileSchema>;
+export type CaptureFile = v.InferOutput<typeof captureFileSchema>;

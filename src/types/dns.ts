@@ -1,13 +1,13 @@
-import * as z from 'zod/mini';
-import { flagSchema } from './primitives';
+import * as v from 'valibot';
+import { flagSchema, integerSchema, ipv4Schema } from './primitives';
 
-export const dnsProfileSchema = z.object({
-  id: z.string(),
-  name: z.catch(z.string(), 'N/A'),
-  primary: z.ipv4(),
-  secondary: z.catch(z.nullable(z.ipv4()), null),
-  isPreset: z.catch(flagSchema, false),
-  lastLatencyMs: z.catch(z.nullable(z.int()), null),
-  isSelected: z.catch(flagSchema, false),
+export const dnsProfileSchema = v.object({
+  id: v.string(),
+  name: v.fallback(v.string(), 'N/A'),
+  primary: ipv4Schema,
+  secondary: v.fallback(v.nullable(ipv4Schema), null),
+  isPreset: v.fallback(flagSchema, false),
+  lastLatencyMs: v.fallback(v.nullable(integerSchema), null),
+  isSelected: v.fallback(flagSchema, false),
 });
-export type DnsProfile = z.infer<typeof dnsProfileSchema>;
+export type DnsProfile = v.InferOutput<typeof dnsProfileSchema>;

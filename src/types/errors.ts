@@ -1,7 +1,7 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 /** The `code` of a rejected service call. */
-export const errorCodeSchema = z.enum([
+export const errorCodeSchema = v.picklist([
   'NOT_INSTALLED',
   'LAUNCH_FAILED',
   'VISIBILITY_DENIED',
@@ -22,10 +22,10 @@ export const errorCodeSchema = z.enum([
   'NOT_FOUND',
   'UNKNOWN',
 ]);
-export type ErrorCode = z.infer<typeof errorCodeSchema>;
+export type ErrorCode = v.InferOutput<typeof errorCodeSchema>;
 
-const codedErrorSchema = z.object({ code: errorCodeSchema });
+const codedErrorSchema = v.object({ code: errorCodeSchema });
 
 export function getErrorCode(error: unknown): ErrorCode {
-  return codedErrorSchema.safeParse(error).data?.code ?? 'UNKNOWN';
+  return v.is(codedErrorSchema, error) ? error.code : 'UNKNOWN';
 }

@@ -1,32 +1,32 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { crosshairSchema } from './crosshair';
-import { colorSchema, dateTimeSchema, percentSchema } from './primitives';
+import { colorSchema, dateTimeSchema, integerSchema, percentSchema } from './primitives';
 import { toolOverridesSchema } from './tools';
 
 /** A missing key falls back to the global value. A null level leaves the system value unchanged. */
-const gameProfileSchema = z.partial(
-  z.object({
-    brightness: z.nullable(percentSchema),
-    volume: z.nullable(percentSchema),
+const gameProfileSchema = v.partial(
+  v.object({
+    brightness: v.nullable(percentSchema),
+    volume: v.nullable(percentSchema),
     crosshair: crosshairSchema,
-    startsVpn: z.boolean(),
-    doNotDisturb: z.boolean(),
-    hasOverlay: z.boolean(),
+    startsVpn: v.boolean(),
+    doNotDisturb: v.boolean(),
+    hasOverlay: v.boolean(),
   }),
 );
-export type GameProfile = z.infer<typeof gameProfileSchema>;
+export type GameProfile = v.InferOutput<typeof gameProfileSchema>;
 
-export const gameEntrySchema = z.object({
-  id: z.string(),
-  packageName: z.string(),
-  label: z.catch(z.string(), 'N/A'),
-  iconCacheUri: z.catch(z.nullable(z.string()), null),
-  accentColor: z.catch(z.nullable(colorSchema), null),
-  sortOrder: z.catch(z.int(), 0),
-  addedAt: z.catch(dateTimeSchema, new Date(0).toISOString()),
-  lastPlayedAt: z.catch(z.nullable(dateTimeSchema), null),
-  playCount: z.catch(z.int(), 0),
-  toolOverrides: z.catch(toolOverridesSchema, {}),
-  profile: z.catch(gameProfileSchema, {}),
+export const gameEntrySchema = v.object({
+  id: v.string(),
+  packageName: v.string(),
+  label: v.fallback(v.string(), 'N/A'),
+  iconCacheUri: v.fallback(v.nullable(v.string()), null),
+  accentColor: v.fallback(v.nullable(colorSchema), null),
+  sortOrder: v.fallback(integerSchema, 0),
+  addedAt: v.fallback(dateTimeSchema, new Date(0).toISOString()),
+  lastPlayedAt: v.fallback(v.nullable(dateTimeSchema), null),
+  playCount: v.fallback(integerSchema, 0),
+  toolOverrides: v.fallback(toolOverridesSchema, {}),
+  profile: v.fallback(gameProfileSchema, {}),
 });
-export type GameEntry = z.infer<typeof gameEntrySchema>;
+export type GameEntry = v.InferOutput<typeof gameEntrySchema>;

@@ -1,25 +1,25 @@
-import * as z from 'zod/mini';
-import { dateTimeSchema } from './primitives';
+import * as v from 'valibot';
+import { dateTimeSchema, integerSchema } from './primitives';
 
 /** The play time of one game on one local calendar day (YYYY-MM-DD). */
-export const playTimeSchema = z.object({
-  day: z.string(),
-  packageName: z.string(),
-  gameLabel: z.catch(z.string(), 'N/A'),
-  playMs: z.number(),
+export const playTimeSchema = v.object({
+  day: v.string(),
+  packageName: v.string(),
+  gameLabel: v.fallback(v.string(), 'N/A'),
+  playMs: v.number(),
 });
-export type PlayTime = z.infer<typeof playTimeSchema>;
+export type PlayTime = v.InferOutput<typeof playTimeSchema>;
 export type DayTotal = Pick<PlayTime, 'day' | 'playMs'>;
 export type GameTotal = Omit<PlayTime, 'day'>;
 
-export const pastSessionSchema = z.object({
-  id: z.string(),
-  packageName: z.string(),
-  gameLabel: z.catch(z.string(), 'N/A'),
-  startedAt: z.catch(z.nullable(dateTimeSchema), null),
-  playMs: z.catch(z.nullable(z.number()), null),
-  batteryUsedPct: z.catch(z.nullable(z.number()), null),
-  peakBatteryTempC: z.catch(z.nullable(z.number()), null),
-  captureCount: z.int(),
+export const pastSessionSchema = v.object({
+  id: v.string(),
+  packageName: v.string(),
+  gameLabel: v.fallback(v.string(), 'N/A'),
+  startedAt: v.fallback(v.nullable(dateTimeSchema), null),
+  playMs: v.fallback(v.nullable(v.number()), null),
+  batteryUsedPct: v.fallback(v.nullable(v.number()), null),
+  peakBatteryTempC: v.fallback(v.nullable(v.number()), null),
+  captureCount: integerSchema,
 });
-export type PastSession = z.infer<typeof pastSessionSchema>;
+export type PastSession = v.InferOutput<typeof pastSessionSchema>;

@@ -1,9 +1,9 @@
-import * as z from 'zod/mini';
-import { dateTimeSchema } from './primitives';
+import * as v from 'valibot';
+import { dateTimeSchema, integerSchema } from './primitives';
 
-export const logEntrySchema = z.object({
-  id: z.int(),
+export const logEntrySchema = v.object({
+  id: integerSchema,
   createdAt: dateTimeSchema,
-  message: z.string(),
+  message: v.string(),
 });
-export type LogEntry = z.infer<typeof logEntrySchema>;
+export type LogEntry = v.InferOutput<typeof logEntrySchema>;

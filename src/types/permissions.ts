@@ -1,16 +1,16 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
-export const permissionStatusSchema = z.object({
-  overlay: z.boolean(),
-  usageAccess: z.boolean(),
-  writeSettings: z.boolean(),
-  doNotDisturb: z.boolean(),
-  notifications: z.boolean(),
-  recordAudio: z.boolean(),
+export const permissionStatusSchema = v.object({
+  overlay: v.boolean(),
+  usageAccess: v.boolean(),
+  writeSettings: v.boolean(),
+  doNotDisturb: v.boolean(),
+  notifications: v.boolean(),
+  recordAudio: v.boolean(),
   /** Android Go devices do not offer the overlay permission. */
-  isLowRamDevice: z.boolean(),
+  isLowRamDevice: v.boolean(),
 });
-export type PermissionStatus = z.infer<typeof permissionStatusSchema>;
+export type PermissionStatus = v.InferOutput<typeof permissionStatusSchema>;
 export type Permission = Exclude<keyof PermissionStatus, 'isLowRamDevice'>;
 
 /** A permission that Android grants through a dialog instead of a settings page. */
@@ -19,7 +19,7 @@ export type RuntimePermission = 'notifications' | 'recordAudio';
 /** `blocked` means that Android no longer shows the dialog. */
 export type PermissionResult = 'granted' | 'denied' | 'blocked';
 
-export const settingsPageSchema = z.enum([
+export const settingsPageSchema = v.picklist([
   'overlay',
   'usageAccess',
   'writeSettings',
@@ -28,4 +28,4 @@ export const settingsPageSchema = z.enum([
   'appDetails',
   'network',
 ]);
-export type SettingsPage = z.infer<typeof settingsPageSchema>;
+export type SettingsPage = v.InferOutput<typeof settingsPageSchema>;

@@ -1,59 +1,59 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { BUBBLE_OPACITY_RANGE, BUBBLE_SIZE_RANGE } from '../constants/limits';
 import { crosshairDrawingSchema } from './crosshair';
 import { createRangeSchema, percentSchema } from './primitives';
 import { hudLayersSchema, sessionSwitchSchema } from './tools';
 
 /** Percentages of the usable area, so a rotation keeps the bubble on screen. */
-const bubblePositionSchema = z.object({ x: percentSchema, y: percentSchema });
-export type BubblePosition = z.infer<typeof bubblePositionSchema>;
+const bubblePositionSchema = v.object({ x: percentSchema, y: percentSchema });
+export type BubblePosition = v.InferOutput<typeof bubblePositionSchema>;
 
 /** The part of a session's configuration that can change while it is live. */
-export const overlayPreferencesSchema = z.object({
+export const overlayPreferencesSchema = v.object({
   bubbleSizeDp: createRangeSchema(BUBBLE_SIZE_RANGE),
   bubbleOpacity: createRangeSchema(BUBBLE_OPACITY_RANGE),
   crosshair: crosshairDrawingSchema,
   /** IPv4 address that the ping connects to on TCP port 53. */
-  pingAddress: z.string(),
+  pingAddress: v.string(),
 });
-export type OverlayPreferences = z.infer<typeof overlayPreferencesSchema>;
+export type OverlayPreferences = v.InferOutput<typeof overlayPreferencesSchema>;
 
-export const sessionConfigSchema = z.object({
-  sessionId: z.string(),
-  packageName: z.string(),
-  gameLabel: z.string(),
+export const sessionConfigSchema = v.object({
+  sessionId: v.string(),
+  packageName: v.string(),
+  gameLabel: v.string(),
   /** False starts a session without windows, which needs no overlay permission. */
-  hasOverlay: z.boolean(),
+  hasOverlay: v.boolean(),
   /** Null leaves the system value unchanged. */
-  brightness: z.nullable(percentSchema),
-  volume: z.nullable(percentSchema),
-  disablesHaptics: z.boolean(),
-  enablesDoNotDisturb: z.boolean(),
+  brightness: v.nullable(percentSchema),
+  volume: v.nullable(percentSchema),
+  disablesHaptics: v.boolean(),
+  enablesDoNotDisturb: v.boolean(),
   /** Whether the panel offers Sound Viz, which decides the foreground service type. */
-  offersSoundViz: z.boolean(),
+  offersSoundViz: v.boolean(),
   hudLayers: hudLayersSchema,
   bubblePosition: bubblePositionSchema,
   preferences: overlayPreferencesSchema,
 });
-export type SessionConfig = z.infer<typeof sessionConfigSchema>;
+export type SessionConfig = v.InferOutput<typeof sessionConfigSchema>;
 
-export const liveSessionSchema = z.object({
-  sessionId: z.string(),
-  packageName: z.string(),
-  gameLabel: z.string(),
-  state: z.enum(['starting', 'active']),
-  startedAtMs: z.number(),
-  hasOverlay: z.boolean(),
-  switches: z.record(sessionSwitchSchema, z.boolean()),
+export const liveSessionSchema = v.object({
+  sessionId: v.string(),
+  packageName: v.string(),
+  gameLabel: v.string(),
+  state: v.picklist(['starting', 'active']),
+  startedAtMs: v.number(),
+  hasOverlay: v.boolean(),
+  switches: v.object(v.entriesFromList(sessionSwitchSchema.options, v.boolean())),
 });
-export type LiveSession = z.infer<typeof liveSessionSchema>;
+export type LiveSession = v.InferOutput<typeof liveSessionSchema>;
 
-export const overlayStateSchema = z.object({
-  session: z.nullable(liveSessionSchema),
+export const overlayStateSchema = v.object({
+  session: v.nullable(liveSessionSchema),
 });
-export type OverlayState = z.infer<typeof overlayStateSchema>;
+export type OverlayState = v.InferOutput<typeof overlayStateSchema>;
 
-export const sessionEndReasonSchema = z.enum([
+export const sessionEndReasonSchema = v.picklist([
   'user',
   'notification',
   'gameAway',
@@ -63,29 +63,29 @@ export const sessionEndReasonSchema = z.enum([
   'serviceDied',
   'processDied',
 ]);
-export type SessionEndReason = z.infer<typeof sessionEndReasonSchema>;
+export type SessionEndReason = v.InferOutput<typeof sessionEndReasonSchema>;
 
 /** Epoch milliseconds during which the game was in the foreground. */
-const playIntervalSchema = z.object({ startMs: z.number(), endMs: z.number() });
-export type PlayInterval = z.infer<typeof playIntervalSchema>;
+const playIntervalSchema = v.object({ startMs: v.number(), endMs: v.number() });
+export type PlayInterval = v.InferOutput<typeof playIntervalSchema>;
 
-export const sessionSummarySchema = z.object({
-  sessionId: z.string(),
-  state: z.enum(['ended', 'failed']),
+export const sessionSummarySchema = v.object({
+  sessionId: v.string(),
+  state: v.picklist(['ended', 'failed']),
   reason: sessionEndReasonSchema,
-  endedAtMs: z.number(),
-  playIntervals: z.array(playIntervalSchema),
+  endedAtMs: v.number(),
+  playIntervals: v.array(playIntervalSchema),
   /** Null when the phone charged during the session or the level was unreadable. */
-  batteryUsedPct: z.nullable(percentSchema),
-  peakBatteryTempC: z.nullable(z.number()),
+  batteryUsedPct: v.nullable(percentSchema),
+  peakBatteryTempC: v.nullable(v.number()),
   /** Null unless the bubble was dragged. Reported here so that a drag runs no JavaScript. */
-  bubblePosition: z.nullable(bubblePositionSchema),
+  bubblePosition: v.nullable(bubblePositionSchema),
 });
-export type SessionSummary = z.infer<typeof sessionSummarySchema>;
+export type SessionSummary = v.InferOutput<typeof sessionSummarySchema>;
 
 /** Initial props of the OverlayPanel root. Its window already excludes the insets. */
-export const panelPlacementSchema = z.object({
-  edge: z.enum(['left', 'right']),
-  orientation: z.enum(['portrait', 'landscape']),
+export const panelPlacementSchema = v.object({
+  edge: v.picklist(['left', 'right']),
+  orientation: v.picklist(['portrait', 'landscape']),
 });
-export type PanelPlacement = z.infer<typeof panelPlacementSchema>;
+export type PanelPlacement = v.InferOutput<typeof panelPlacementSchema>;

@@ -1,23 +1,24 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { integerSchema } from './primitives';
 
-export const netTypeSchema = z.enum(['wifi', 'cellular', 'none']);
-export type NetType = z.infer<typeof netTypeSchema>;
+export const netTypeSchema = v.picklist(['wifi', 'cellular', 'none']);
+export type NetType = v.InferOutput<typeof netTypeSchema>;
 
 /** `load` derives from CPU headroom (API 36); `clock` derives from cpufreq. */
-export const cpuSourceSchema = z.enum(['load', 'clock']);
+export const cpuSourceSchema = v.picklist(['load', 'clock']);
 
 /** A null reading is unavailable. Samples are never stored. */
-export const statSampleSchema = z.object({
+export const statSampleSchema = v.object({
   /** Epoch milliseconds. */
-  ts: z.number(),
-  fps: z.nullable(z.int()),
-  cpuPct: z.nullable(z.number()),
-  cpuSource: z.nullable(cpuSourceSchema),
-  ramUsedMb: z.nullable(z.int()),
-  ramTotalMb: z.nullable(z.int()),
-  batteryPct: z.nullable(z.int()),
-  batteryTempC: z.nullable(z.number()),
+  ts: v.number(),
+  fps: v.nullable(integerSchema),
+  cpuPct: v.nullable(v.number()),
+  cpuSource: v.nullable(cpuSourceSchema),
+  ramUsedMb: v.nullable(integerSchema),
+  ramTotalMb: v.nullable(integerSchema),
+  batteryPct: v.nullable(integerSchema),
+  batteryTempC: v.nullable(v.number()),
   netType: netTypeSchema,
-  pingMs: z.nullable(z.int()),
+  pingMs: v.nullable(integerSchema),
 });
-export type StatSample = z.infer<typeof statSampleSchema>;
+export type StatSample = v.InferOutput<typeof statSampleSchema>;

@@ -1,14 +1,14 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { percentSchema } from './primitives';
 
 /** A null level could not be read. */
-export const systemSettingsSchema = z.object({
+export const systemSettingsSchema = v.object({
   /** Whether the write-settings permission is granted. */
-  canWrite: z.boolean(),
-  brightness: z.nullable(percentSchema),
+  canWrite: v.boolean(),
+  brightness: v.nullable(percentSchema),
   /** True while auto-brightness is off. */
-  isBrightnessLocked: z.boolean(),
-  volume: z.nullable(percentSchema),
-  isHapticOn: z.boolean(),
+  isBrightnessLocked: v.boolean(),
+  volume: v.nullable(percentSchema),
+  isHapticOn: v.boolean(),
 });
-export type SystemSettings = z.infer<typeof systemSettingsSchema>;
+export type SystemSettings = v.InferOutput<typeof systemSettingsSchema>;

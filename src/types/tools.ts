@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 export const TOOL_KEYS = [
   'brightness',
@@ -17,24 +17,24 @@ export const TOOL_KEYS = [
 export type ToolKey = (typeof TOOL_KEYS)[number];
 
 /** Which tools the panel offers. */
-export const toolMapSchema = z.record(z.enum(TOOL_KEYS), z.boolean());
-export type ToolMap = z.infer<typeof toolMapSchema>;
+export const toolMapSchema = v.object(v.entriesFromList(TOOL_KEYS, v.boolean()));
+export type ToolMap = v.InferOutput<typeof toolMapSchema>;
 
 /** A missing key falls back to the global ToolMap. */
-export const toolOverridesSchema = z.partialRecord(z.enum(TOOL_KEYS), z.boolean());
-export type ToolOverrides = z.infer<typeof toolOverridesSchema>;
+export const toolOverridesSchema = v.partial(toolMapSchema);
+export type ToolOverrides = v.InferOutput<typeof toolOverridesSchema>;
 
 /** What the HUD draws. Remembered between sessions. */
-export const hudLayersSchema = z.object({
-  meterInfo: z.boolean(),
-  crosshair: z.boolean(),
-  soundViz: z.boolean(),
+export const hudLayersSchema = v.object({
+  meterInfo: v.boolean(),
+  crosshair: v.boolean(),
+  soundViz: v.boolean(),
 });
-export type HudLayers = z.infer<typeof hudLayersSchema>;
+export type HudLayers = v.InferOutput<typeof hudLayersSchema>;
 export type HudLayer = keyof HudLayers;
 
 /** The on/off state of a live session. */
-export const sessionSwitchSchema = z.enum([
+export const sessionSwitchSchema = v.picklist([
   'meterInfo',
   'crosshair',
   'soundViz',
@@ -42,4 +42,4 @@ export const sessionSwitchSchema = z.enum([
   'rotationLock',
   'idleMode',
 ]);
-export type SessionSwitch = z.infer<typeof sessionSwitchSchema>;
+export type SessionSwitch = v.InferOutput<typeof sessionSwitchSchema>;

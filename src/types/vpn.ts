@@ -1,37 +1,38 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { integerSchema } from './primitives';
 
-export const dnsServerSchema = z.object({
-  name: z.string(),
-  primary: z.string(),
-  secondary: z.nullable(z.string()),
+export const dnsServerSchema = v.object({
+  name: v.string(),
+  primary: v.string(),
+  secondary: v.nullable(v.string()),
 });
-export type DnsServer = z.infer<typeof dnsServerSchema>;
+export type DnsServer = v.InferOutput<typeof dnsServerSchema>;
 
-export const vpnStatusSchema = z.enum(['off', 'starting', 'on']);
+export const vpnStatusSchema = v.picklist(['off', 'starting', 'on']);
 
-export const vpnStopReasonSchema = z.enum([
+export const vpnStopReasonSchema = v.picklist([
   'user',
   'sessionEnded',
   'revoked',
   'serverUnreachable',
   'failed',
 ]);
-export type VpnStopReason = z.infer<typeof vpnStopReasonSchema>;
+export type VpnStopReason = v.InferOutput<typeof vpnStopReasonSchema>;
 
-export const vpnStateSchema = z.object({
+export const vpnStateSchema = v.object({
   status: vpnStatusSchema,
   /** Null while `status` is `off`. */
-  serverName: z.nullable(z.string()),
+  serverName: v.nullable(v.string()),
   /** Queries received since the tunnel started. */
-  lookupCount: z.int(),
+  lookupCount: integerSchema,
   /** Why the last tunnel stopped. Null before the first stop and from the next start. */
-  stopReason: z.nullable(vpnStopReasonSchema),
+  stopReason: v.nullable(vpnStopReasonSchema),
 });
-export type VpnState = z.infer<typeof vpnStateSchema>;
+export type VpnState = v.InferOutput<typeof vpnStateSchema>;
 
-export const vpnConflictsSchema = z.object({
-  isOtherVpnActive: z.boolean(),
+export const vpnConflictsSchema = v.object({
+  isOtherVpnActive: v.boolean(),
   /** The host name of strict Private DNS, which overrides a VPN's resolver. */
-  privateDnsHost: z.nullable(z.string()),
+  privateDnsHost: v.nullable(v.string()),
 });
-export type VpnConflicts = z.infer<typeof vpnConflictsSchema>;
+export type VpnConflicts = v.InferOutput<typeof vpnConflictsSchema>;

@@ -1,5 +1,6 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { DNS_NAME_MAX_LENGTH } from '../constants/limits';
+import { ipv4Schema } from '../types/primitives';
 import type { DnsServer } from '../types/vpn';
 
 export type DnsForm = Record<keyof DnsServer, string>;
@@ -29,7 +30,7 @@ export function isIncompleteAddress(text: string): boolean {
 
 function findSyntaxError(address: string): string | undefined {
   const octets = address.split('.');
-  if (z.ipv4().safeParse(address).success) {
+  if (v.is(ipv4Schema, address)) {
     return undefined;
   }
   if (/^[\d.]+[:#]\d+$/.test(address)) {
