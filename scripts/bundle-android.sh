@@ -9,9 +9,10 @@ readonly max_bytecode_bytes=4000000
 hermesc_platform=$([[ $(uname) == Darwin ]] && echo osx-bin || echo linux64-bin)
 
 mkdir -p artifacts
-npx react-native bundle --platform android --dev false --minify false --entry-file index.js \
-  --bundle-output "$bundle" --sourcemap-output "$bundle.map" --assets-dest artifacts/res
-# These are the flags of the React Native Gradle plugin's release build.
+# Both commands take the flags of the React Native Gradle plugin's release build.
+npx react-native bundle --platform android --dev false --minify false --reset-cache \
+  --entry-file index.js --bundle-output "$bundle" --sourcemap-output "$bundle.map" \
+  --assets-dest artifacts/res
 "node_modules/hermes-compiler/hermesc/$hermesc_platform/hermesc" -w -O -output-source-map \
   -emit-binary -out "$bytecode" "$bundle"
 

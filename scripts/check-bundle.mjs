@@ -5,6 +5,7 @@ import { relative } from 'node:path';
 
 const DEVELOPMENT_PATH_PATTERN =
   /^(dev|test|e2e|bench|node_modules\/(sql\.js|react-native-web|react-dom))\/|\.test\.tsx?$/;
+const PAPER_INDEX_PATTERN = /react-native-paper\/(src|lib\/\w+)\/index\./;
 
 const [sourceMapPath, bytecodePath, maxBytes] = process.argv.slice(2);
 const paths = JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources.map(source =>
@@ -17,6 +18,10 @@ assert.ok(paths.includes('src/native/nativeServices.ts'), 'the bundle lacks the 
 assert.deepEqual(
   paths.filter(path => DEVELOPMENT_PATH_PATTERN.test(path)),
   [],
+);
+assert.ok(
+  !paths.some(path => PAPER_INDEX_PATTERN.test(path)),
+  'the bundle holds all of react-native-paper: an import has no mapping in its Babel plugin',
 );
 assert.ok(
   bytecodeBytes <= Number(maxBytes),

@@ -1,13 +1,18 @@
-import { MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { colors } from './theme';
 
+// react-native-paper/babel has no mapping for MD3DarkTheme, so importing it bundles all of Paper.
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
+    secondaryContainer: colors.control,
+    onSecondaryContainer: colors.text,
     background: colors.background,
+    onBackground: colors.text,
     surface: colors.card,
     onSurface: colors.text,
     surfaceVariant: colors.control,
@@ -20,6 +25,13 @@ export const paperTheme: MD3Theme = {
     inverseSurface: colors.controlBorder,
     inverseOnSurface: colors.text,
     inversePrimary: colors.accent,
-    elevation: { ...MD3DarkTheme.colors.elevation, level3: colors.control },
+    elevation: {
+      level0: colors.transparent,
+      level1: colors.card,
+      level2: colors.card,
+      level3: colors.control,
+      level4: colors.control,
+      level5: colors.control,
+    },
   },
 };
