@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import initSqlJs from 'sql.js';
-import { type ScenarioName, SCENARIOS } from '../dev/data/scenarios';
+import { type Scenario, type ScenarioName, SCENARIOS } from '../dev/data/scenarios';
 import { seedScenario } from '../dev/data/seedScenario';
 import { createSqlJsDriver } from '../dev/fakes/createSqlJsDriver';
 import { FakeDevice } from '../dev/fakes/FakeDevice';
@@ -25,9 +25,10 @@ export async function createTestDriver(): Promise<SqlDriver> {
   return createSqlJsDriver(new sqlJs.Database());
 }
 
-export async function createTestDevice(scenario: ScenarioName): Promise<FakeDevice> {
+export async function createTestDevice(source: ScenarioName | Scenario): Promise<FakeDevice> {
+  const scenario = typeof source === 'string' ? SCENARIOS[source] : source;
   const driver = await createTestDriver();
-  return new FakeDevice(await seedScenario(SCENARIOS[scenario], driver, assets), driver, assets);
+  return new FakeDevice(await seedScenario(scenario, driver, assets), driver, assets);
 }
 
 /** The same phone and database after the app's process has died. */
