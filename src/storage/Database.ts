@@ -2,6 +2,8 @@ import type { DatabaseService, SqlDriver, SqlRow, SqlValue } from '../services/D
 import { SerialQueue } from '../utils/concurrency';
 import { MIGRATIONS } from './migrations';
 
+export type Statement = [sql: string, parameters?: SqlValue[]];
+
 export class NewerDatabaseError extends Error {}
 
 /** Opens and migrates on first use, and runs statements and transactions one at a time. */
@@ -16,9 +18,15 @@ export class Database implements SqlDriver {
     return this.queue.run(async () => (await this.getDriver()).execute(sql, parameters));
   }
 
-  /** Other calls wait for the transaction, so `work` must use the driver that it receives. */
-  runTransaction(work: (transaction: SqlDriver) => Promise<void>): Promise<void> {
-    return this.queue.run(async () => runInTransaction(await this.getDriver(), work));
+  /** Applies all of `statements` or none, and returns the rows of the last one. */
+  async executeAll(statements: Statement[]): Promise<SqlRow[]> {
+    let rows: SqlRow[] = [];
+    await this.runTransaction(async transaction => {
+      for (const statement of statements) {
+        rows = await transaction.execute(...statement);
+      }
+    });
+    return rows;
   }
 
   /** Drops every table and creates the current schema. */
@@ -32,6 +40,11 @@ export class Database implements SqlDriver {
       }
       await migrateFrom(0, transaction);
     });
+  }
+
+  /** Other calls wait for the transaction, so `work` must use the driver that it receives. */
+  private runTransaction(work: (transaction: SqlDriver) => Promise<void>): Promise<void> {
+    return this.queue.run(async () => runInTransaction(await this.getDriver(), work));
   }
 
   private async getDriver(): Promise<SqlDriver> {

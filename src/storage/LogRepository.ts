@@ -14,17 +14,14 @@ export class LogRepository {
 
   /** Writes nothing while diagnostics are off. Never rejects: logging must not fail an action. */
   async appendEntry(message: string): Promise<void> {
-    const write = this.database.runTransaction(async transaction => {
-      await transaction.execute(
+    const write = this.database.executeAll([
+      [
         `INSERT INTO LogEntry (createdAt, message) SELECT ?, ?
          WHERE NOT EXISTS (SELECT 1 FROM GameModeSettings WHERE diagnosticsOn = 0)`,
         [new Date().toISOString(), message],
-      );
-      await transaction.execute(
-        'DELETE FROM LogEntry WHERE id <= (SELECT MAX(id) FROM LogEntry) - ?',
-        [LOG_MAX_ENTRIES],
-      );
-    });
+      ],
+      ['DELETE FROM LogEntry WHERE id <= (SELECT MAX(id) FROM LogEntry) - ?', [LOG_MAX_ENTRIES]],
+    ]);
     await Promise.allSettled([write]);
   }
 

@@ -34,10 +34,10 @@ export class SessionRepository {
   }
 
   /** Idempotent: native code delivers a summary again until it is acknowledged. */
-  saveSummary(summary: SessionSummary): Promise<void> {
+  async saveSummary(summary: SessionSummary): Promise<void> {
     const days = splitByDay(summary.playIntervals);
-    return this.database.runTransaction(async transaction => {
-      await transaction.execute(
+    await this.database.executeAll([
+      [
         `UPDATE Session SET state = ?, endedAt = ?, playMs = ?, batteryUsedPct = ?,
            peakBatteryTempC = ?, ${CLEAR_FLAGS}
          WHERE id = ?`,
@@ -49,14 +49,14 @@ export class SessionRepository {
           summary.peakBatteryTempC,
           summary.sessionId,
         ],
-      );
-      await transaction.execute(
+      ],
+      [
         `REPLACE INTO SessionDay (day, sessionId, playMs)
          SELECT value ->> 'day', Session.id, value ->> 'playMs'
          FROM json_each(?), Session WHERE Session.id = ?`,
         [toSqlValue(days), summary.sessionId],
-      );
-    });
+      ],
+    ]);
   }
 
   /** Closes each session other than `liveSessionId` that is still open and has no summary. */

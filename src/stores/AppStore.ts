@@ -102,6 +102,7 @@ export class AppStore {
     await Promise.all([
       this.context.messages.runOrLog('loadSession', () => this.stores.sessions.loadSession()),
       this.stores.picker.retryIfDenied(),
+      this.stores.games.savePlays(),
       this.refreshDeviceState(),
     ]);
   }

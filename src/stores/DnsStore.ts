@@ -6,6 +6,7 @@ import type { DnsRepository } from '../storage/DnsRepository';
 import { type DnsProfile, dnsProfileSchema } from '../types/dns';
 import type { DnsServer } from '../types/vpn';
 import { reuseUnchanged } from '../utils/equality';
+import { isSameName } from '../utils/validateDnsForm';
 import type { StoreContext } from './StoreContext';
 
 interface DnsState {
@@ -33,10 +34,7 @@ export class DnsStore {
   constructor(private readonly context: StoreContext) {}
 
   async loadProfiles(): Promise<void> {
-    const storedProfiles = await this.context.storage.dns.listProfiles();
-    const profiles = reuseUnchanged(this.state.getState().profiles, storedProfiles);
-    const selectedProfile = profiles.find(profile => profile.isSelected) ?? DEFAULT_PROFILE;
-    this.state.setState({ profiles, selectedProfile });
+    this.showProfiles(await this.context.storage.dns.listProfiles());
   }
 
   saveProfile(id: string, server: DnsServer): Promise<boolean> {
@@ -77,17 +75,21 @@ export class DnsStore {
   }
 
   private async restoreProfile(profile: DnsProfile): Promise<void> {
-    if ((await this.saveProfile(profile.id, profile)) && profile.isSelected) {
-      await this.selectProfile(profile.id);
+    const otherProfiles = this.state.getState().profiles.filter(other => other.id !== profile.id);
+    if (otherProfiles.some(other => isSameName(other.name, profile.name))) {
+      this.context.messages.showMessage(
+        `Couldn’t undo: another server is now named ${profile.name}.`,
+      );
+    } else {
+      await this.write(dns => dns.restoreProfile(profile));
     }
   }
 
-  private async measureProfile({ id, primary }: DnsProfile): Promise<void> {
-    const latencyMs = await this.context.services.vpn.measureServer(primary);
-    await this.context.storage.dns.saveLatency(id, latencyMs);
-    await this.loadProfiles();
+  private async measureProfile(profile: DnsProfile): Promise<void> {
+    const latencyMs = await this.context.services.vpn.measureServer(profile.primary);
+    this.showProfiles(await this.context.storage.dns.saveLatency(profile, latencyMs));
     this.state.setState(({ pendingIds }) => ({
-      pendingIds: pendingIds.filter(pendingId => pendingId !== id),
+      pendingIds: pendingIds.filter(id => id !== profile.id),
     }));
   }
 
@@ -96,10 +98,16 @@ export class DnsStore {
     this.state.setState({ networkLatencyMs });
   }
 
-  private write(change: (dns: DnsRepository) => Promise<void>): Promise<boolean> {
-    return this.context.messages.runOrReport(SAVE_FAILED, async () => {
-      await change(this.context.storage.dns);
-      await this.loadProfiles();
-    });
+  private showProfiles(storedProfiles: DnsProfile[]): void {
+    const profiles = reuseUnchanged(this.state.getState().profiles, storedProfiles);
+    const selectedProfile = profiles.find(profile => profile.isSelected) ?? DEFAULT_PROFILE;
+    this.state.setState({ profiles, selectedProfile });
+  }
+
+  private write(change: (dns: DnsRepository) => Promise<DnsProfile[]>): Promise<boolean> {
+    const { storage, messages } = this.context;
+    return messages.runOrReport(SAVE_FAILED, async () =>
+      this.showProfiles(await change(storage.dns)),
+    );
   }
 }

@@ -18,12 +18,12 @@ interface GameState {
 export class GameStore {
   readonly state = createStore<GameState>(() => ({ entries: [], missingPackages: new Set() }));
   private readonly writes = new SerialQueue();
+  private readonly unsavedPlays: { gameId: string; playedAt: Date }[] = [];
 
   constructor(private readonly context: StoreContext) {}
 
   async loadGames(): Promise<void> {
-    const storedEntries = await this.context.storage.games.listGames();
-    this.state.setState(({ entries }) => ({ entries: reuseUnchanged(entries, storedEntries) }));
+    this.showGames(await this.context.storage.games.listGames());
   }
 
   findGame(packageName: string): GameEntry | undefined {
@@ -45,10 +45,17 @@ export class GameStore {
         return game?.label !== label || game.iconCacheUri !== (icon?.uri ?? null);
       });
       if (changedApps.length > 0) {
-        await storage.games.saveAppDetails(changedApps);
-        await this.loadGames();
+        this.showGames(await storage.games.saveAppDetails(changedApps));
       }
     });
+  }
+
+  /** Queries again for a game that is marked Missing, which may have been installed since. */
+  async isStillMissing(packageName: string): Promise<boolean> {
+    if (this.state.getState().missingPackages.has(packageName)) {
+      await this.refreshAppDetails();
+    }
+    return this.state.getState().missingPackages.has(packageName);
   }
 
   markMissing(packageName: string): void {
@@ -66,24 +73,40 @@ export class GameStore {
     return isSaved;
   }
 
-  async removeGame(game: GameEntry): Promise<void> {
-    if (await this.changeGames([], [game])) {
+  async removeGame({ id }: GameEntry): Promise<void> {
+    const { entries } = this.state.getState();
+    const game = this.findGameById(id);
+    if (game && (await this.changeGames([], [game]))) {
       this.context.messages.showMessage(`${game.label} removed`, {
-        action: { label: 'Undo', onPress: () => this.write(games => games.restoreGame(game)) },
+        action: { label: 'Undo', onPress: () => this.restoreGame(game, entries.indexOf(game)) },
       });
     }
   }
 
   moveGame(id: string, toIndex: number): Promise<boolean> {
     return this.write(games => {
-      const ids = this.state.getState().entries.map(game => game.id);
-      const otherIds = ids.filter(otherId => otherId !== id);
-      return games.saveOrder([...otherIds.slice(0, toIndex), id, ...otherIds.slice(toIndex)]);
+      const otherGames = this.state.getState().entries.filter(game => game.id !== id);
+      return games.saveOrder(insertId(otherGames, id, toIndex));
     });
   }
 
-  recordPlay(game: GameEntry): Promise<boolean> {
-    return this.write(games => games.recordPlay(game.id, new Date()));
+  recordPlay(game: GameEntry): Promise<void> {
+    this.unsavedPlays.push({ gameId: game.id, playedAt: new Date() });
+    return this.savePlays();
+  }
+
+  /** The game is on screen by now, so a failure shows no message and the next call retries. */
+  savePlays(): Promise<void> {
+    const { storage, messages } = this.context;
+    return this.writes.run(() =>
+      messages.runOrLog('recordPlay', async () => {
+        while (this.unsavedPlays.length > 0) {
+          const [{ gameId, playedAt }] = this.unsavedPlays;
+          this.showGames(await storage.games.recordPlay(gameId, playedAt));
+          this.unsavedPlays.shift();
+        }
+      }),
+    );
   }
 
   /** An undefined value removes that override. */
@@ -104,12 +127,29 @@ export class GameStore {
     return this.state.getState().entries.find(game => game.id === id);
   }
 
-  private write(change: (games: GameRepository) => Promise<void>): Promise<boolean> {
+  private async restoreGame(game: GameEntry, index: number): Promise<void> {
+    await this.write(games => {
+      const { entries } = this.state.getState();
+      const otherGames = entries.filter(other => other.packageName !== game.packageName);
+      return games.restoreGame(game, insertId(otherGames, game.id, index));
+    });
+    await this.refreshAppDetails();
+  }
+
+  private showGames(storedEntries: GameEntry[]): void {
+    this.state.setState(({ entries }) => ({ entries: reuseUnchanged(entries, storedEntries) }));
+  }
+
+  private write(change: (games: GameRepository) => Promise<GameEntry[]>): Promise<boolean> {
+    const { storage, messages } = this.context;
     return this.writes.run(() =>
-      this.context.messages.runOrReport(SAVE_FAILED, async () => {
-        await change(this.context.storage.games);
-        await this.loadGames();
-      }),
+      messages.runOrReport(SAVE_FAILED, async () => this.showGames(await change(storage.games))),
     );
   }
+}
+
+/** The ids of `games`, with `id` at `index`. */
+function insertId(games: GameEntry[], id: string, index: number): string[] {
+  const ids = games.map(game => game.id);
+  return [...ids.slice(0, index), id, ...ids.slice(index)];
 }

@@ -90,7 +90,7 @@ export class LaunchStore {
     }
     this.state.setState({ prompt: null, launchingGameId: game.id });
     try {
-      if (this.stores.games.state.getState().missingPackages.has(game.packageName)) {
+      if (await this.stores.games.isStillMissing(game.packageName)) {
         this.reportMissingGame(game);
       } else if (this.stores.sessions.getSession()?.packageName === game.packageName) {
         await this.context.services.launcher.launchApp(game.packageName);

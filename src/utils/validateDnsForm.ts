@@ -77,6 +77,10 @@ function findSecondaryError(secondary: string, primary: string): string | undefi
   return findAddressError(secondary) ?? (secondary === primary ? duplicateError : undefined);
 }
 
+export function isSameName(first: string, second: string): boolean {
+  return first.toLowerCase() === second.toLowerCase();
+}
+
 function findNameError(name: string, otherNames: string[]): string | undefined {
   if (name === '') {
     return 'Enter a name.';
@@ -84,7 +88,7 @@ function findNameError(name: string, otherNames: string[]): string | undefined {
   if (Array.from(name).length > DNS_NAME_MAX_LENGTH) {
     return `Use ${DNS_NAME_MAX_LENGTH} characters or fewer.`;
   }
-  const isDuplicate = otherNames.some(other => other.toLowerCase() === name.toLowerCase());
+  const isDuplicate = otherNames.some(other => isSameName(other, name));
   return isDuplicate ? 'Another server has this name.' : undefined;
 }
 
