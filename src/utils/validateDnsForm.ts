@@ -14,12 +14,25 @@ interface DnsFormResult {
 
 const TUNNEL_ADDRESSES = ['192.0.2.1', '192.0.2.2'];
 
+/** Zero-width and text direction characters, which pasted text can carry. */
+const INVISIBLE_PATTERN = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+/** The digit zero of Arabic, Persian, Devanagari and Bengali number keyboards. */
+const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6];
+
+/** Returns any other character unchanged. */
+function toAsciiDigit(character: string): string {
+  const offsets = ZERO_CODE_POINTS.map(zero => character.charCodeAt(0) - zero);
+  return String(offsets.find(offset => offset >= 0 && offset <= 9) ?? character);
+}
+
 /** Some number keyboards have no dot, and East Asian keyboards type full-width characters. */
 function normalizeAddress(text: string): string {
   return text
     .normalize('NFKC')
-    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
-    .replace(/\s*[.,。]\s*/g, '.')
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(/\D/g, toAsciiDigit)
+    .replace(/\s*[.,。\u066b]\s*/g, '.')
     .trim();
 }
 
@@ -82,7 +95,7 @@ export function isSameName(first: string, second: string): boolean {
 }
 
 function findNameError(name: string, otherNames: string[]): string | undefined {
-  if (name === '') {
+  if (name.replace(INVISIBLE_PATTERN, '').trim() === '') {
     return 'Enter a name.';
   }
   if (Array.from(name).length > DNS_NAME_MAX_LENGTH) {
