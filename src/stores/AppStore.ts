@@ -35,12 +35,7 @@ export class AppStore {
   async startApp(): Promise<void> {
     const { messages } = this.context;
     this.state.setState({ status: 'loading' });
-    try {
-      await this.loadStoredData();
-    } catch (error) {
-      this.state.setState({
-        status: error instanceof NewerDatabaseError ? 'newerDatabase' : 'error',
-      });
+    if (!(await this.loadStoredData())) {
       return;
     }
     await Promise.all([
@@ -64,6 +59,8 @@ export class AppStore {
     this.state.setState({ isClearingData: true });
     await messages.runOrReport('Couldn’t clear everything. Try again.', async () => {
       await this.stopNativeWork();
+      // An earlier message can offer Undo for erased data, or call a deleted video saved.
+      messages.clearMessage();
       if (deletesCaptures) {
         await this.deleteCaptureFiles();
       }
@@ -75,7 +72,7 @@ export class AppStore {
       } finally {
         await this.stores.gallery.filterByKind(null);
         await this.stores.history.openHistory();
-        await this.stores.history.loadWeek();
+        await messages.runOrLog('loadWeek', () => this.stores.history.loadWeek());
         await this.loadStoredData();
       }
     });
@@ -88,14 +85,23 @@ export class AppStore {
     }
   }
 
-  private async loadStoredData(): Promise<void> {
-    const [isOnboarded] = await Promise.all([
-      this.context.storage.flags.hasFlag('onboardingDone'),
-      this.stores.settings.loadSettings(),
-      this.stores.games.loadGames(),
-      this.stores.dns.loadProfiles(),
-    ]);
-    this.state.setState({ isOnboarded });
+  /** Returns whether it succeeded. A failure replaces the screens with an error state. */
+  private async loadStoredData(): Promise<boolean> {
+    try {
+      const [isOnboarded] = await Promise.all([
+        this.context.storage.flags.hasFlag('onboardingDone'),
+        this.stores.settings.loadSettings(),
+        this.stores.games.loadGames(),
+        this.stores.dns.loadProfiles(),
+      ]);
+      this.state.setState({ isOnboarded });
+      return true;
+    } catch (error) {
+      this.state.setState({
+        status: error instanceof NewerDatabaseError ? 'newerDatabase' : 'error',
+      });
+      return false;
+    }
   }
 
   private async resumeApp(): Promise<void> {
@@ -119,14 +125,14 @@ export class AppStore {
     ]);
   }
 
-  /** Also imports what the stopped work produced, so that none of it arrives after the reset. */
+  /** Also settles what the stopped work produced, so that none of it arrives after the reset. */
   private async stopNativeWork(): Promise<void> {
     const { overlay, capture, vpn } = this.context.services;
     await overlay.endSession();
     await capture.stopRecording();
     await vpn.stopTunnel();
-    await this.stores.sessions.importSummaries();
-    await this.stores.gallery.importCaptures();
+    await this.stores.sessions.discardSummaries();
+    await this.stores.gallery.discardFinishedCaptures();
   }
 
   private async deleteCaptureFiles(): Promise<void> {

@@ -10,6 +10,7 @@ import type { Origin } from '../types/surface';
 import { SingleFlight } from '../utils/concurrency';
 import type { GalleryStore } from './GalleryStore';
 import type { PermissionStore } from './PermissionStore';
+import { refreshMirror } from './refreshMirror';
 import type { SessionStore } from './SessionStore';
 import type { SettingsStore } from './SettingsStore';
 import type { StoreContext } from './StoreContext';
@@ -51,8 +52,8 @@ export class CaptureStore {
     });
   }
 
-  async loadState(): Promise<void> {
-    this.state.setState(await this.context.services.capture.getState());
+  loadState(): Promise<void> {
+    return refreshMirror(this.state, 'status', () => this.context.services.capture.getState());
   }
 
   /** Whether to explain the audio permission before a recording starts. */
@@ -65,7 +66,7 @@ export class CaptureStore {
     return this.runRequest('Couldn’t take the screenshot. Try again.', origin, async () => {
       await this.context.services.capture.takeScreenshot();
       this.context.messages.showMessage('Screenshot saved', { origin });
-      await this.stores.gallery.importCaptures();
+      await this.stores.gallery.importNewCapture();
     });
   }
 
@@ -121,6 +122,6 @@ export class CaptureStore {
     const text = `${cause} ${capture ? 'The video is saved.' : 'Nothing was recorded.'}`;
     this.context.storage.log.appendEntry(text);
     this.context.messages.showMessage(text);
-    this.stores.gallery.importCaptures();
+    this.stores.gallery.importNewCapture();
   }
 }

@@ -45,19 +45,25 @@ export class GalleryStore {
 
   /** A capture that fails to save stays unacknowledged, and the next import retries it. */
   importCaptures(): Promise<void> {
-    const { services, storage, messages } = this.context;
-    return this.queue.run(() =>
-      messages.runOrLog('importCaptures', async () => {
-        for (const capture of await services.capture.getFinishedCaptures()) {
-          await storage.captures.saveCapture(capture);
-          await this.readCaptures();
-          await services.capture.acknowledgeCapture(capture.id);
-          if (capture.isRecovered) {
-            messages.showMessage('A recording was interrupted. What it caught is in Capture.');
-          }
-        }
-      }),
+    return this.context.messages.runOrLog('importCaptures', () => this.saveFinishedCaptures());
+  }
+
+  /** Reports a failure, because the player expects to see the capture. */
+  async importNewCapture(): Promise<void> {
+    await this.context.messages.runOrReport(
+      'The file is in your Gallery app, but Quickslot couldn’t list it yet.',
+      () => this.saveFinishedCaptures(),
     );
+  }
+
+  /** Acknowledges the captures that failed to import, without storing them. The files stay. */
+  discardFinishedCaptures(): Promise<void> {
+    const { capture } = this.context.services;
+    return this.queue.run(async () => {
+      for (const { id } of await capture.getFinishedCaptures()) {
+        await capture.acknowledgeCapture(id);
+      }
+    });
   }
 
   filterByKind(kind: CaptureKind | null): Promise<void> {
@@ -89,13 +95,36 @@ export class GalleryStore {
   /** The record stays unless the file is gone. */
   async deleteCapture({ id, uri }: CaptureFile): Promise<void> {
     const { services, storage, messages } = this.context;
-    await messages.runOrReport('Couldn’t delete that file. Try your Gallery app.', async () => {
-      const deletedUris = await services.mediaLibrary.deleteFiles([uri]);
-      if (!deletedUris.includes(uri)) {
-        throw new Error(`deleteFiles kept the file of capture ${id}`);
-      }
-      await storage.captures.deleteCapture(id);
+    const isFileDeleted = await messages.runOrReport(
+      'Couldn’t delete that file. Try your Gallery app.',
+      async () => {
+        const deletedUris = await services.mediaLibrary.deleteFiles([uri]);
+        if (!deletedUris.includes(uri)) {
+          throw new Error(`deleteFiles kept the file of capture ${id}`);
+        }
+      },
+    );
+    if (isFileDeleted) {
+      await messages.runOrReport('The file is deleted, but this list couldn’t be updated.', () =>
+        storage.captures.deleteCapture(id),
+      );
       await this.readCaptures();
+    }
+  }
+
+  private saveFinishedCaptures(): Promise<void> {
+    const { services, storage, messages } = this.context;
+    return this.queue.run(async () => {
+      for (const capture of await services.capture.getFinishedCaptures()) {
+        await storage.captures.saveCapture(capture);
+        await this.readCaptures();
+        await messages.runOrLog('acknowledgeCapture', () =>
+          services.capture.acknowledgeCapture(capture.id),
+        );
+        if (capture.isRecovered) {
+          messages.showMessage('A recording was interrupted. What it caught is in Capture.');
+        }
+      }
     });
   }
 

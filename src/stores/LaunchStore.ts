@@ -17,6 +17,9 @@ interface LaunchPrompt {
   game: GameEntry;
 }
 
+/** A `direct` launch opens the game without a session. */
+type LaunchMode = 'gameMode' | 'direct';
+
 interface LaunchState {
   prompt: LaunchPrompt | null;
   launchingGameId: string | null;
@@ -52,7 +55,7 @@ export class LaunchStore {
   }
 
   launchWithGameMode(game: GameEntry): Promise<void> {
-    return this.runLaunch(game, async () => {
+    return this.runLaunch(game, 'gameMode', async () => {
       const { flags } = this.context.storage;
       const { profile } = getSessionInputs(this.stores, game.packageName);
       const status = await this.stores.permissions.loadStatus();
@@ -68,11 +71,11 @@ export class LaunchStore {
   }
 
   skipOffer(game: GameEntry): Promise<void> {
-    return this.runLaunch(game, () => this.startSession(game));
+    return this.runLaunch(game, 'gameMode', () => this.startSession(game));
   }
 
   launchWithoutSession(game: GameEntry): Promise<void> {
-    return this.runLaunch(game, async () => {
+    return this.runLaunch(game, 'direct', async () => {
       await this.endLiveSession();
       await this.context.services.launcher.launchApp(game.packageName);
       await this.stores.games.recordPlay(game);
@@ -84,7 +87,11 @@ export class LaunchStore {
   }
 
   /** Runs `launch` unless another launch is running, the game is missing or its session is live. */
-  private async runLaunch(game: GameEntry, launch: () => Promise<void>): Promise<void> {
+  private async runLaunch(
+    game: GameEntry,
+    mode: LaunchMode,
+    launch: () => Promise<void>,
+  ): Promise<void> {
     if (this.state.getState().launchingGameId !== null) {
       return;
     }
@@ -98,7 +105,7 @@ export class LaunchStore {
         await launch();
       }
     } catch (error) {
-      this.reportLaunchFailure(game, error);
+      this.reportLaunchFailure(game, mode, error);
     } finally {
       this.state.setState({ launchingGameId: null });
     }
@@ -137,15 +144,16 @@ export class LaunchStore {
     }
   }
 
-  private reportLaunchFailure(game: GameEntry, error: unknown): void {
+  private reportLaunchFailure(game: GameEntry, mode: LaunchMode, error: unknown): void {
     const { messages } = this.context;
     const code = getErrorCode(error);
     if (code === 'NOT_INSTALLED') {
       this.reportMissingGame(game);
-    } else if (code === 'LAUNCH_FAILED') {
+    } else if (code === 'LAUNCH_FAILED' || mode === 'direct') {
       messages.reportFailure(`Android wouldn’t open ${game.label}.`, error);
     } else {
       messages.reportFailure(`Couldn’t start ${game.label} with Game Mode.`, error, {
+        origin: 'app',
         action: { label: 'Play anyway', onPress: () => this.launchWithoutSession(game) },
       });
     }
@@ -155,6 +163,7 @@ export class LaunchStore {
     const { games } = this.stores;
     games.markMissing(game.packageName);
     this.context.messages.showMessage(ERROR_MESSAGES.NOT_INSTALLED, {
+      origin: 'app',
       action: { label: 'Remove', onPress: () => games.removeGame(game) },
     });
   }

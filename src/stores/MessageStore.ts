@@ -56,8 +56,12 @@ export class MessageStore {
 
   dismissMessage(id: number): void {
     if (this.state.getState().message?.id === id) {
-      this.state.setState({ message: null });
+      this.clearMessage();
     }
+  }
+
+  clearMessage(): void {
+    this.state.setState({ message: null });
   }
 
   logFailure(description: string, error: unknown): void {

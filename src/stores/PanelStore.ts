@@ -4,7 +4,7 @@ import { getErrorCode } from '../types/errors';
 import type { StatSample } from '../types/stats';
 import type { SystemSettings } from '../types/systemSettings';
 import type { SessionSwitch } from '../types/tools';
-import { LatestOnlyQueue } from '../utils/concurrency';
+import { LatestOnlyQueue, SingleFlight } from '../utils/concurrency';
 import type { PermissionStore } from './PermissionStore';
 import type { SettingsStore } from './SettingsStore';
 import type { StoreContext } from './StoreContext';
@@ -20,6 +20,7 @@ export class PanelStore {
   readonly state = createStore<PanelState>(() => ({ system: null, sample: null }));
   private readonly brightnessWrites = new LatestOnlyQueue();
   private readonly volumeWrites = new LatestOnlyQueue();
+  private readonly soundVizStart = new SingleFlight();
 
   constructor(
     private readonly context: StoreContext,
@@ -74,21 +75,31 @@ export class PanelStore {
   }
 
   async setSwitch(name: SessionSwitch, isOn: boolean): Promise<void> {
-    const { services, messages } = this.context;
-    const startsSoundViz = name === 'soundViz' && isOn;
-    const failureText = startsSoundViz
-      ? 'Sound Viz can’t read the sound on this phone.'
-      : 'Couldn’t switch that tool. Try again.';
-    await messages.runOrReport(failureText, async () => {
-      if (startsSoundViz && !(await this.permissions.requestAudio('panel'))) {
+    if (name === 'soundViz' && isOn) {
+      await this.soundVizStart.run(() => this.startSoundViz());
+    } else {
+      await this.context.messages.runOrReport('Couldn’t switch that tool. Try again.', () =>
+        this.applySwitch(name, isOn),
+      );
+    }
+  }
+
+  private async startSoundViz(): Promise<void> {
+    const { messages } = this.context;
+    await messages.runOrReport('Sound Viz can’t read the sound on this phone.', async () => {
+      if (await this.permissions.requestAudio('panel')) {
+        await this.applySwitch('soundViz', true);
+      } else {
         messages.showMessage('Sound Viz needs the audio permission to read the game’s sound.');
-        return;
-      }
-      await services.overlay.setSwitch(name, isOn);
-      if (name === 'meterInfo' || name === 'crosshair' || name === 'soundViz') {
-        await this.settings.saveHudLayer(name, isOn);
       }
     });
+  }
+
+  private async applySwitch(name: SessionSwitch, isOn: boolean): Promise<void> {
+    await this.context.services.overlay.setSwitch(name, isOn);
+    if (name === 'meterInfo' || name === 'crosshair' || name === 'soundViz') {
+      await this.settings.saveHudLayer(name, isOn);
+    }
   }
 
   private async loadSystemSettings(): Promise<void> {

@@ -14,7 +14,8 @@ export class PermissionStore {
     recordAudio: false,
     isLowRamDevice: false,
   }));
-  private readonly request = new SingleFlight();
+  private readonly dialogRequest = new SingleFlight();
+  private readonly pageRequest = new SingleFlight();
 
   constructor(private readonly context: StoreContext) {}
 
@@ -28,9 +29,9 @@ export class PermissionStore {
   requestPermission(permission: Permission): Promise<void> {
     const { services, messages } = this.context;
     if (permission !== 'notifications' && permission !== 'recordAudio') {
-      return this.request.run(() => this.openSettings(permission));
+      return this.openSettings(permission);
     }
-    return this.request.run(() =>
+    return this.dialogRequest.run(() =>
       messages.runOrReport('Couldn’t ask for that permission. Try again.', async () => {
         if ((await services.permissions.requestPermission(permission)) === 'blocked') {
           await this.openPermissionSettings(permission);
@@ -51,14 +52,16 @@ export class PermissionStore {
     return recordAudio;
   }
 
-  openPermissionSettings(permission: Permission): Promise<boolean> {
+  openPermissionSettings(permission: Permission): Promise<void> {
     return this.openSettings(permission === 'recordAudio' ? 'appDetails' : permission);
   }
 
-  openSettings(page: SettingsPage): Promise<boolean> {
-    return this.context.messages.runOrReport(
-      'Couldn’t open that page. Look for Quickslot under Apps in your phone’s settings.',
-      () => this.context.services.permissions.openSettings(page),
+  openSettings(page: SettingsPage): Promise<void> {
+    return this.pageRequest.run(() =>
+      this.context.messages.runOrReport(
+        'Couldn’t open that page. Look for Quickslot under Apps in your phone’s settings.',
+        () => this.context.services.permissions.openSettings(page),
+      ),
     );
   }
 }

@@ -9,6 +9,7 @@ import type {
 } from '../types/session';
 import { SerialQueue } from '../utils/concurrency';
 import type { HistoryStore } from './HistoryStore';
+import { refreshMirror } from './refreshMirror';
 import type { SettingsStore } from './SettingsStore';
 import type { StoreContext } from './StoreContext';
 import type { VpnStore } from './VpnStore';
@@ -56,7 +57,8 @@ export class SessionStore {
   }
 
   async loadSession(): Promise<void> {
-    this.state.setState(await this.context.services.overlay.getState());
+    await refreshMirror(this.state, 'session', () => this.context.services.overlay.getState());
+    await this.saveLiveState();
     await this.importSummaries();
   }
 
@@ -87,22 +89,31 @@ export class SessionStore {
   /** A summary that fails to save stays unacknowledged, and the next import retries it. */
   importSummaries(): Promise<void> {
     const { services, messages } = this.context;
-    return this.imports.run(() =>
-      messages.runOrLog('importSummaries', async () => {
+    return this.imports.run(async () => {
+      await messages.runOrLog('importSummaries', async () => {
         for (const summary of await services.overlay.getEndedSessions()) {
           await this.importSummary(summary);
         }
-        await this.history.loadWeek();
-      }),
-    );
+      });
+      await messages.runOrLog('loadWeek', () => this.history.loadWeek());
+    });
+  }
+
+  /** Acknowledges the summaries that failed to import, without storing them. */
+  discardSummaries(): Promise<void> {
+    const { overlay } = this.context.services;
+    return this.imports.run(async () => {
+      for (const { sessionId } of await overlay.getEndedSessions()) {
+        await overlay.acknowledgeSession(sessionId);
+      }
+    });
   }
 
   private async importSummary(summary: SessionSummary): Promise<void> {
     const { services, storage, messages } = this.context;
     await storage.sessions.saveSummary(summary);
     if (summary.bubblePosition) {
-      const { x, y } = summary.bubblePosition;
-      await this.settings.saveSettings({ bubbleX: x, bubbleY: y });
+      await this.settings.saveBubblePosition(summary.bubblePosition);
     }
     await services.overlay.acknowledgeSession(summary.sessionId);
     storage.log.appendEntry(`Session ${summary.state}: ${summary.reason}`);

@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 import { SAVE_FAILED } from '../constants/errorMessages';
 import type { RecordingOptions } from '../types/capture';
 import { type Crosshair, DEFAULT_CROSSHAIR } from '../types/crosshair';
+import type { BubblePosition } from '../types/session';
 import { DEFAULT_SETTINGS, type Settings } from '../types/settings';
 import type { HudLayer, ToolKey } from '../types/tools';
 import { SerialQueue } from '../utils/concurrency';
@@ -60,14 +61,22 @@ export class SettingsStore {
     });
   }
 
+  /** Rejects instead of showing a message, because the caller retries in the background. */
+  saveBubblePosition({ x, y }: BubblePosition): Promise<void> {
+    return this.writes.run(() => this.applyChanges({ bubbleX: x, bubbleY: y }));
+  }
+
   /** Queued, so that two quick changes to one JSON column both apply. */
   private writeChanges(getChanges: (settings: Settings) => Partial<Settings>): Promise<boolean> {
     return this.writes.run(() =>
-      this.context.messages.runOrReport(SAVE_FAILED, async () => {
-        const changes = getChanges(this.getSettings());
-        await this.context.storage.settings.saveSettings(changes);
-        this.state.setState({ settings: { ...this.getSettings(), ...changes } });
-      }),
+      this.context.messages.runOrReport(SAVE_FAILED, () =>
+        this.applyChanges(getChanges(this.getSettings())),
+      ),
     );
+  }
+
+  private async applyChanges(changes: Partial<Settings>): Promise<void> {
+    await this.context.storage.settings.saveSettings(changes);
+    this.state.setState({ settings: { ...this.getSettings(), ...changes } });
   }
 }

@@ -25,7 +25,7 @@ export class ShortcutStore {
   /** Any app can send the shortcut's intent, so only a package in My Games is launched. */
   async handleLaunchRequest(): Promise<void> {
     const { services, messages } = this.context;
-    await messages.runOrLog('takeLaunchRequest', async () => {
+    await messages.runOrReport('Couldn’t open that shortcut. Try again.', async () => {
       const packageName = await services.shortcuts.takeLaunchRequest();
       if (packageName === null) {
         return;

@@ -7,6 +7,7 @@ import type { DnsServer, VpnConflicts, VpnState } from '../types/vpn';
 import { SingleFlight } from '../utils/concurrency';
 import { isSameJson } from '../utils/equality';
 import type { DnsStore } from './DnsStore';
+import { refreshMirror } from './refreshMirror';
 import type { StoreContext } from './StoreContext';
 
 /** Mirrors the Net Optimizer's tunnel and keeps it on the selected DNS profile. */
@@ -20,6 +21,10 @@ export class VpnStore {
     privateDnsHost: null,
   }));
   private readonly start = new SingleFlight();
+  /** A stop rejects the pending start, which is not a failure to report. */
+  private isStartCancelled = false;
+  /** True until the tunnel has accepted the selected profile. */
+  private isServerOutdated = false;
 
   constructor(
     private readonly context: StoreContext,
@@ -27,17 +32,21 @@ export class VpnStore {
   ) {
     context.services.vpn.onStateChanged(state => this.handleStateChange(state));
     dns.state.subscribe(({ selectedProfile }, previous) => {
-      const server = toServer(selectedProfile);
-      if (!isSameJson(server, toServer(previous.selectedProfile))) {
-        this.switchServer(server);
+      if (!isSameJson(toServer(selectedProfile), toServer(previous.selectedProfile))) {
+        this.isServerOutdated = true;
+        context.messages.runOrReport(
+          `Couldn’t switch to ${selectedProfile.name}. Turn Net Optimizer off and on.`,
+          () => this.syncServer(),
+        );
       }
     });
   }
 
   refreshState(): Promise<void> {
-    return this.context.messages.runOrLog('vpn.getState', async () =>
-      this.state.setState(await this.context.services.vpn.getState()),
-    );
+    return this.context.messages.runOrLog('vpn.getState', async () => {
+      await refreshMirror(this.state, 'status', () => this.context.services.vpn.getState());
+      await this.syncServer();
+    });
   }
 
   refreshConflicts(): Promise<void> {
@@ -55,15 +64,21 @@ export class VpnStore {
     if (this.state.getState().status !== 'off') {
       return;
     }
-    const server = toServer(this.dns.state.getState().selectedProfile);
-    await this.start.run(() =>
-      this.context.services.vpn
-        .startTunnel(server, ownerSessionId)
-        .catch(error => this.reportStartFailure(error, origin)),
-    );
+    await this.start.run(async () => {
+      this.isStartCancelled = false;
+      this.isServerOutdated = false;
+      try {
+        await this.context.services.vpn.startTunnel(this.getSelectedServer(), ownerSessionId);
+      } catch (error) {
+        if (!this.isStartCancelled) {
+          await this.reportStartFailure(error, origin);
+        }
+      }
+    });
   }
 
   async stopTunnel(): Promise<void> {
+    this.isStartCancelled = true;
     await this.context.messages.runOrReport('Couldn’t stop Net Optimizer. Try again.', () =>
       this.context.services.vpn.stopTunnel(),
     );
@@ -79,12 +94,14 @@ export class VpnStore {
     }
   }
 
-  private async switchServer(server: DnsServer): Promise<void> {
-    if (this.state.getState().status !== 'off') {
-      await this.context.messages.runOrReport(
-        `Couldn’t switch to ${server.name}. Turn Net Optimizer off and on.`,
-        () => this.context.services.vpn.setServer(server),
-      );
+  private getSelectedServer(): DnsServer {
+    return toServer(this.dns.state.getState().selectedProfile);
+  }
+
+  private async syncServer(): Promise<void> {
+    if (this.isServerOutdated && this.state.getState().status !== 'off') {
+      await this.context.services.vpn.setServer(this.getSelectedServer());
+      this.isServerOutdated = false;
     }
   }
 

@@ -1,4 +1,5 @@
 import type { OverlayPreferences } from '../types/session';
+import { LatestOnlyQueue } from '../utils/concurrency';
 import { isSameJson } from '../utils/equality';
 import { buildOverlayPreferences } from '../utils/sessionConfig';
 import { getSessionInputs, type SessionInputStores } from './getSessionInputs';
@@ -13,6 +14,7 @@ export function syncLiveSession(
   { services, messages }: StoreContext,
   stores: SessionInputStores & { sessions: SessionStore },
 ): void {
+  const updates = new LatestOnlyQueue();
   let lastUpdate: { sessionId: string; preferences: OverlayPreferences } | null = null;
 
   async function applySettings(): Promise<void> {
@@ -35,6 +37,10 @@ export function syncLiveSession(
   }
 
   for (const store of [stores.settings, stores.games, stores.dns]) {
-    store.state.subscribe(() => messages.runOrLog('syncLiveSession', applySettings));
+    store.state.subscribe(() =>
+      updates.run(() =>
+        messages.runOrReport('Couldn’t apply your settings to the running game.', applySettings),
+      ),
+    );
   }
 }
