@@ -16,8 +16,15 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 
-beforeEach(() => {
+/** A Friday evening. */
+function resetClock(): void {
   jest.useFakeTimers({ now: new Date('2027-01-08T21:14:00') });
+}
+
+beforeAll(resetClock);
+
+beforeEach(() => {
+  resetClock();
   for (const method of ['error', 'warn'] as const) {
     jest.spyOn(console, method).mockClear();
   }

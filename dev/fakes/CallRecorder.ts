@@ -13,6 +13,11 @@ export class CallRecorder {
   /** Names such as `launcher.listApps`. */
   readonly serviceCalls: string[] = [];
   readonly statements: string[] = [];
+  /** Service calls and statements together, in call order. */
+  readonly calls: string[] = [];
+  /** The index in `calls` of a single call to fail. */
+  failingCallIndex: number | null = null;
+  private pause: { pattern: string; resumed: Promise<void> } | null = null;
 
   /** A key of `faults` matches each call name or SQL statement that contains it. */
   constructor(public faults: Record<string, Fault> = {}) {}
@@ -21,7 +26,7 @@ export class CallRecorder {
     return {
       execute: (sql, parameters) => {
         this.statements.push(sql);
-        return this.injectFault(sql) ?? driver.execute(sql, parameters);
+        return this.runCall(sql, () => driver.execute(sql, parameters));
       },
     };
   }
@@ -36,18 +41,33 @@ export class CallRecorder {
         const callName = `${serviceName}.${methodName}`;
         service[methodName] = (...parameters: unknown[]) => {
           this.serviceCalls.push(callName);
-          return this.injectFault(callName) ?? method(...parameters);
+          return this.runCall(callName, () => method(...parameters));
         };
       }
     }
     return services;
   }
 
-  private injectFault(call: string): Promise<never> | undefined {
-    const fault = Object.entries(this.faults).find(([pattern]) => call.includes(pattern))?.[1];
+  /** Delays each call that contains `pattern` until the returned function is called. */
+  pauseCalls(pattern: string): () => void {
+    let resumeCalls = (): void => {};
+    this.pause = { pattern, resumed: new Promise(resolve => (resumeCalls = resolve)) };
+    return resumeCalls;
+  }
+
+  private async runCall<T>(call: string, execute: () => Promise<T>): Promise<T> {
+    const fault = this.calls.length === this.failingCallIndex ? 'UNKNOWN' : this.findFault(call);
+    this.calls.push(call);
+    if (this.pause && call.includes(this.pause.pattern)) {
+      await this.pause.resumed;
+    }
     if (fault === undefined) {
-      return undefined;
+      return execute();
     }
     return fault === 'hang' ? new Promise(() => {}) : Promise.reject(createCodedError(fault));
+  }
+
+  private findFault(call: string): Fault | undefined {
+    return Object.entries(this.faults).find(([pattern]) => call.includes(pattern))?.[1];
   }
 }

@@ -101,6 +101,8 @@ export class FakeDevice implements DeviceStores {
 
   tapShortcut(packageName: string): void {
     this.returnToApp();
+    // A request that was never taken must not swallow the event of this one.
+    this.durable.setState({ launchRequest: null });
     this.durable.setState({ launchRequest: packageName });
   }
 }

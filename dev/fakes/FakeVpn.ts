@@ -42,6 +42,18 @@ export class FakeVpn {
   }
 
   private async startTunnel(server: DnsServer, ownerSessionId: string | null): Promise<void> {
+    this.ownerSessionId = ownerSessionId;
+    this.state.setState({ status: 'starting', serverName: server.name, stopReason: null });
+    try {
+      await this.prepareTunnel(server);
+    } catch (error) {
+      this.state.setState({ status: 'off', serverName: null });
+      throw error;
+    }
+    this.state.setState({ status: 'on', lookupCount: 128 });
+  }
+
+  private async prepareTunnel(server: DnsServer): Promise<void> {
     const { isOtherVpnActive, privateDnsHost } = this.device.durable.getState();
     if (privateDnsHost !== null) {
       throw createCodedError('PRIVATE_DNS_STRICT');
@@ -52,13 +64,10 @@ export class FakeVpn {
     if (this.getLatency(server.primary) === DNS_TIMEOUT_MS) {
       throw createCodedError('SERVER_UNREACHABLE');
     }
-    this.ownerSessionId = ownerSessionId;
-    this.state.setState({
-      status: 'on',
-      serverName: server.name,
-      lookupCount: 128,
-      stopReason: null,
-    });
+    // On a phone too, stopTunnel rejects a pending start.
+    if (this.state.getState().status === 'off') {
+      throw createCodedError('SERVICE_FAILED');
+    }
   }
 
   private async requestConsent(): Promise<boolean> {
