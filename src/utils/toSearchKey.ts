@@ -11,6 +11,7 @@ const LETTER_SPELLINGS: Record<string, string> = {
   ł: 'l',
   đ: 'd',
   ı: 'i',
+  ς: 'σ',
 };
 const LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_SPELLINGS).join('')}]`, 'g');
 
