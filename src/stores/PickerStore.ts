@@ -31,7 +31,19 @@ export class PickerStore {
   constructor(
     private readonly context: StoreContext,
     private readonly games: GameStore,
-  ) {}
+  ) {
+    // Undo can restore a game while the picker is open. Unchecked, Save would remove it again.
+    games.state.subscribe(({ entries }, previous) => {
+      if (entries.length > previous.entries.length) {
+        const previousPackages = new Set(previous.entries.map(game => game.packageName));
+        const packageNames = entries.map(game => game.packageName);
+        this.setSelected(
+          packageNames.filter(name => !previousPackages.has(name)),
+          true,
+        );
+      }
+    });
+  }
 
   async openPicker(): Promise<void> {
     const { services, messages } = this.context;
@@ -90,6 +102,10 @@ export class PickerStore {
       const apps = (await this.context.services.launcher.listApps())
         .map(app => ({ ...app, searchKey: toSearchKey(app.label) }))
         .sort(compareBySearchKey);
+      // The late result of an earlier visit must not reset the selection.
+      if (this.state.getState().status === 'ready') {
+        return;
+      }
       const listedPackages = new Set(apps.map(app => app.packageName));
       const savedPackages = this.games.state.getState().entries.map(game => game.packageName);
       const selection = new Set(savedPackages.filter(name => listedPackages.has(name)));
