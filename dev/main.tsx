@@ -27,6 +27,7 @@ if (parameters.has('fontScale')) {
 if (isScenarioName(scenarioName)) {
   const device = await openStoredDevice(scenarioName, await loadBrowserAssets());
   parameters.getAll('fail').forEach(call => (device.recorder.faults[call] = 'UNKNOWN'));
+  device.durable.setState({ launchRequest: parameters.get('shortcut') });
   setInterval(() => device.capture.advanceRecording(1), 1000);
   window.fakeDevice = device;
 

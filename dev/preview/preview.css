@@ -41,7 +41,7 @@ select {
 }
 /* A browser scrolls `overflow: hidden` to reveal a focused input, which would displace a sheet. */
 .phone [aria-modal] > div {
-  overflow: clip;
+  overflow: clip !important;
 }
 .phone.framed {
   border-radius: 32px;

@@ -32,9 +32,11 @@ export const DNS_TOURS: Tour[] = [
       await phone.changeDevice({ isOtherVpnActive: true });
       await phone.openFromTab('Game Mode', /^DNS,/);
       await phone.tapControl('switch', 'Net Optimizer');
-      await phone.changeDevice({ privateDnsHost: 'dns.example' });
       await phone.runOnDevice(device => device.vpn.stopTunnel('serverUnreachable'));
-      await visitState('notices');
+      await visitState('other-vpn');
+      await phone.changeDevice({ isOtherVpnActive: false, privateDnsHost: 'dns.example' });
+      await phone.tapControl('switch', 'Net Optimizer');
+      await visitState('private-dns');
     },
   },
 ];

@@ -30,6 +30,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  text: { fontVariant: ['tabular-nums'], textAlign: 'left' },
   centered: { textAlign: 'center' },
 });

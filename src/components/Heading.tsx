@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { layout } from './layoutStyles';
 
@@ -12,7 +13,7 @@ interface HeadingProps {
 /** Names the game, session or capture that a sheet or screen is about. */
 export function Heading({ picture, title, detail }: HeadingProps): ReactNode {
   return (
-    <View style={layout.wideRow}>
+    <View style={[layout.wideRow, styles.heading]}>
       {picture}
       <View style={layout.fill}>
         <AppText role="heading" variant="title" numberOfLines={2}>
@@ -25,3 +26,7 @@ export function Heading({ picture, title, detail }: HeadingProps): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: spacing.small },
+});

@@ -33,7 +33,7 @@ export function MasterSwitch({
       aria-checked={isOn}
       accessibilityHint={description}
       onPress={() => onChange(!isOn)}
-      style={[layout.card, layout.wideRow, styles.card, isOn && layout.selected]}
+      style={[layout.card, layout.row, styles.card, isOn && layout.selected]}
     >
       <Icon name={icon} color={isOn ? 'accent' : 'textMuted'} size={32} />
       <View style={layout.fill}>
@@ -48,5 +48,5 @@ export function MasterSwitch({
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 74, borderRadius: radii.sheet, paddingHorizontal: 18 },
+  card: { minHeight: 74, borderRadius: radii.sheet, paddingHorizontal: 16 },
 });

@@ -3,7 +3,7 @@ import { colors, radii, spacing } from '../constants/theme';
 
 /** The arrangements and surfaces that many components share. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   wideRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.large },
   stack: { gap: spacing.medium },

@@ -61,13 +61,7 @@ function Panel({
   }, [panel, showsStats]);
 
   return (
-    <View
-      style={[
-        styles.window,
-        edge === 'right' && styles.rightEdge,
-        isLandscape && styles.landscapeWindow,
-      ]}
-    >
+    <View style={[styles.window, edge === 'right' && styles.rightEdge]}>
       {/* Kotlin sees only the taps outside the window; this takes those on its transparent part. */}
       <Pressable
         aria-hidden
@@ -104,12 +98,12 @@ const styles = StyleSheet.create({
   window: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
+    // Anchored to the top, so that no tile moves when G-Stats expands.
+    alignItems: 'flex-start',
     gap: spacing.medium,
     padding: spacing.medium,
   },
   rightEdge: { flexDirection: 'row-reverse' },
-  landscapeWindow: { alignItems: 'flex-start' },
   panel: {
     width: 368,
     flexShrink: 1,

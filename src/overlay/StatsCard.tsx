@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -22,6 +22,7 @@ export function StatsCard(): ReactNode {
   const { panel, settings, vpn } = useStores();
   const sample = useStore(panel.state, state => state.sample);
   const serverName = useStore(vpn.state, state => state.serverName);
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="group" aria-label="G-Stats readings" style={[layout.card, styles.card]}>
       <SpringPressable
@@ -42,7 +43,7 @@ export function StatsCard(): ReactNode {
           />
           <Gauge label="RAM" percent={sample && getRamPercent(sample)} />
         </View>
-        <View style={styles.values}>
+        <View style={[styles.values, { flexBasis: 116 * fontScale }]}>
           <ValueRow label="Battery" value={formatTemperature(sample?.batteryTempC ?? null)} />
           <ValueRow
             label="Network"
@@ -68,5 +69,5 @@ const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget },
   body: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.large },
   gauges: { justifyContent: 'center' },
-  values: { flexGrow: 1, flexBasis: 116, gap: spacing.small },
+  values: { flexGrow: 1, gap: spacing.small },
 });

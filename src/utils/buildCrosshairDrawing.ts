@@ -1,7 +1,7 @@
 import type { Crosshair, CrosshairDrawing, CrosshairShape } from '../types/crosshair';
 
 const OUTLINE_COLOR = '#000000';
-const OUTLINE_DP = 1;
+const OUTLINE_DP = 0.5;
 const ARM_DIRECTIONS = [
   [1, 0],
   [-1, 0],

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { AppText } from '../../components/AppText';
 import { layout } from '../../components/layoutStyles';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
+import { spacing } from '../../constants/theme';
 import { useStores } from '../../hooks/useStores';
 import { isRecordingStatus } from '../../types/capture';
 import { CaptureButtons } from './CaptureButtons';
@@ -37,11 +39,22 @@ function KindFilter(): ReactNode {
     return null;
   }
   return (
-    <SegmentedControl
-      label="Show"
-      segments={KIND_SEGMENTS}
-      value={kind}
-      onChange={newKind => gallery.filterByKind(newKind)}
-    />
+    <View style={[layout.row, styles.filter]}>
+      <AppText role="heading" variant="title">
+        Gallery
+      </AppText>
+      <SegmentedControl
+        label="Show"
+        segments={KIND_SEGMENTS}
+        value={kind}
+        onChange={newKind => gallery.filterByKind(newKind)}
+        style={styles.kinds}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  filter: { flexWrap: 'wrap', columnGap: 36, paddingTop: spacing.medium },
+  kinds: { flexGrow: 1 },
+});

@@ -61,10 +61,12 @@ export function DnsScreen(): ReactNode {
         {!isTesting && networkLatencyMs !== null && (
           <Notice icon="timer-outline" text={compareWithNetwork(fastest, networkLatencyMs)} />
         )}
-        <AppText variant="detail" color="textMuted">
-          DNS speeds up the lookups before loading and matchmaking, not your ping in a match. While
-          Net Optimizer is on, every app’s lookups go unencrypted to the chosen server. No other
-          traffic does.
+        <AppText variant="detail" color="textSecondary">
+          DNS speeds up loading and matchmaking, not in-match ping.
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          While Net Optimizer is on, every app’s lookups go unencrypted to the chosen server. No
+          other traffic does.
         </AppText>
       </ScrollView>
       {formTarget && (

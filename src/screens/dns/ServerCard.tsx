@@ -8,7 +8,7 @@ import { layout } from '../../components/layoutStyles';
 import { Meter } from '../../components/Meter';
 import { SpringPressable } from '../../components/SpringPressable';
 import { DNS_TIMEOUT_MS } from '../../constants/limits';
-import { type ColorName, spacing } from '../../constants/theme';
+import { type ColorName, COMPACT_FONT_SCALE, spacing } from '../../constants/theme';
 import { useStores } from '../../hooks/useStores';
 import type { DnsProfile } from '../../types/dns';
 import { formatLatency } from '../../utils/format';
@@ -54,17 +54,25 @@ export const ServerCard = memo(
             color={isSelected ? 'accent' : 'textMuted'}
           />
           <View style={styles.details}>
-            <View style={styles.titleRow}>
-              <AppText variant="rowStrong" style={styles.name}>
+            <View style={layout.row}>
+              <AppText variant="rowStrong" style={layout.fill}>
                 {name}
               </AppText>
               {isFastest && (
-                <AppText variant="caption" color="accent">
+                <AppText
+                  variant="caption"
+                  color="accent"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
                   Fastest
                 </AppText>
               )}
               {isPending && <ActivityIndicator size={16} aria-label={`Testing ${name}`} />}
-              {resultText && <AppText variant="label">{resultText}</AppText>}
+              {resultText && (
+                <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                  {resultText}
+                </AppText>
+              )}
             </View>
             <AppText variant="caption" color="textMuted">
               {secondary === null ? primary : `${primary} · ${secondary}`}
@@ -102,12 +110,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 0, paddingVertical: 0 },
   choice: { flex: 1, padding: spacing.large },
   details: { flex: 1, gap: 2 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.small,
-  },
-  name: { flexGrow: 1, flexShrink: 1 },
   meter: { paddingTop: 6 },
 });

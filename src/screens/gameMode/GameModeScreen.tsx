@@ -58,9 +58,7 @@ export function GameModeScreen(): ReactNode {
 function GameModeSwitch(): ReactNode {
   const [isEnabled, saveEnabled] = useSetting('enabled');
   const [isAutoEnabled] = useSetting('autoEnableOnLaunch');
-  const offText = isAutoEnabled
-    ? 'It turns on when you launch a game'
-    : 'Games open without your tools';
+  const offText = isAutoEnabled ? 'Turns on when a game starts' : 'Games open without your tools';
   return (
     <MasterSwitch
       icon="lightning-bolt"

@@ -22,7 +22,7 @@ export function HeroCard({ game, overline, title, detail, children }: HeroCardPr
   return (
     <Card variant="hero">
       <Glow color={game?.accentColor ?? colors.accent} opacity={0.45} origin="topLeft" />
-      <View style={[styles.content, isLandscape && layout.wideRow]}>
+      <View style={isLandscape ? [layout.wideRow, styles.compactContent] : styles.content}>
         <View style={[layout.wideRow, isLandscape && layout.fill]}>
           <GameIcon uri={game?.iconCacheUri} size={isLandscape ? 56 : 76} />
           <View accessible style={styles.text}>
@@ -35,7 +35,7 @@ export function HeroCard({ game, overline, title, detail, children }: HeroCardPr
             </AppText>
           </View>
         </View>
-        <View style={isLandscape && layout.fill}>{children}</View>
+        <View style={isLandscape && styles.actionColumn}>{children}</View>
       </View>
     </Card>
   );
@@ -43,5 +43,7 @@ export function HeroCard({ game, overline, title, detail, children }: HeroCardPr
 
 const styles = StyleSheet.create({
   content: { padding: spacing.gutter, gap: 18 },
+  compactContent: { padding: spacing.large },
+  actionColumn: { minWidth: 140 },
   text: { flex: 1, gap: 2 },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { Notice } from '../../components/Notice';
 import { useGame } from '../../hooks/useGame';
 import { useStores } from '../../hooks/useStores';
 import type { GameEntry } from '../../types/game';
@@ -20,7 +21,20 @@ export function HomeHero(): ReactNode {
   if (session) {
     return <LiveSessionCard session={session} />;
   }
-  return lastPlayedGame && <LastPlayedCard game={lastPlayedGame} />;
+  return lastPlayedGame ? <LastPlayedCard game={lastPlayedGame} /> : <FirstLaunchHint />;
+}
+
+function FirstLaunchHint(): ReactNode {
+  const { games } = useStores();
+  const hasGames = useStore(games.state, state => state.entries.length > 0);
+  return (
+    hasGames && (
+      <Notice
+        icon="gesture-tap"
+        text="Tap a game to play. With Game Mode, a bubble at the edge opens your tools."
+      />
+    )
+  );
 }
 
 function findLastPlayed(games: GameEntry[]): GameEntry | null {
@@ -40,7 +54,7 @@ function LiveSessionCard({ session }: { session: LiveSession }): ReactNode {
       title={session.gameLabel}
       detail={`Since ${formatTime(session.startedAtMs)}`}
     >
-      <ButtonRow minButtonWidth={132}>
+      <ButtonRow minButtonWidth={134}>
         {game && <Button label="Resume" onPress={() => launch.launchGame(game)} />}
         <Button label="End session" variant="destructive" onPress={() => sessions.endSession()} />
       </ButtonRow>

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { layout } from '../../components/layoutStyles';
 import { TabHeader } from '../../components/TabHeader';
 import { useContentStyle } from '../../hooks/useContentStyle';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useStores } from '../../hooks/useStores';
 import { GameGrid } from './GameGrid';
 import { GameModeChip } from './GameModeChip';
@@ -20,6 +22,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const { games } = useStores();
   const gameCount = useStore(games.state, state => state.entries.length);
+  const { isLandscape } = useScreenLayout();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [tileLimit, setTileLimit] = useState(TILE_PAGE_SIZE);
 
@@ -40,7 +43,16 @@ export function HomeScreen(): ReactNode {
       <TabHeader title="My Games">
         <GameModeChip />
       </TabHeader>
-      <HomeHero />
+      <View style={[layout.stack, isLandscape && styles.cardRow]}>
+        <View style={isLandscape && styles.heroColumn}>
+          <HomeHero />
+        </View>
+        {gameCount > 0 && (
+          <View style={isLandscape && styles.weekColumn}>
+            <WeekCard />
+          </View>
+        )}
+      </View>
       {gameCount === 0 ? (
         <EmptyState
           icon="gamepad-variant"
@@ -51,11 +63,14 @@ export function HomeScreen(): ReactNode {
           <Button label="Add Games" icon="plus" onPress={() => navigation.navigate('AddGames')} />
         </EmptyState>
       ) : (
-        <>
-          <WeekCard />
-          <GameGrid scrollRef={scrollRef} tileLimit={tileLimit} />
-        </>
+        <GameGrid scrollRef={scrollRef} tileLimit={tileLimit} />
       )}
     </Animated.ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  cardRow: { flexDirection: 'row' },
+  heroColumn: { flex: 2 },
+  weekColumn: { flex: 1 },
+});

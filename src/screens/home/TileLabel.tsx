@@ -24,5 +24,5 @@ export function TileLabel({ text, color }: TileLabelProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { paddingTop: 7, paddingHorizontal: 2 },
+  label: { paddingTop: 7, paddingHorizontal: 3, maxWidth: 88, alignSelf: 'center', width: '100%' },
 });

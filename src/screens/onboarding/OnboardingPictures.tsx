@@ -24,12 +24,13 @@ const CROSSHAIR = buildCrosshairDrawing({
 export function LauncherPicture(): ReactNode {
   return (
     <View style={[layout.decoration, layout.row, layout.center]}>
-      <Glow color={colors.accent} opacity={0.25} origin="topLeft" />
+      <Scenery palette="lagoon" />
       {GAME_ICONS.map((icon, index) => (
         <View
           key={icon}
           style={[layout.center, styles.game, { backgroundColor: ILLUSTRATION_COLORS[index] }]}
         >
+          <Glow color={colors.text} opacity={0.45} origin="topLeft" />
           <Icon name={icon} color="text" size={30} />
         </View>
       ))}
@@ -60,6 +61,6 @@ export function CapturePicture(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  game: { width: sizes.rowIcon, height: sizes.rowIcon, borderRadius: radii.control },
+  game: { width: '18%', aspectRatio: 1, borderRadius: radii.card, overflow: 'hidden' },
   bubble: { position: 'absolute', left: spacing.large, top: spacing.gutter },
 });

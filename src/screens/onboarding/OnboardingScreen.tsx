@@ -66,7 +66,7 @@ export function OnboardingScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.gutter, paddingBottom: spacing.small },
+  heading: { paddingTop: spacing.gutter },
   cards: { flexGrow: 1 },
   cardRow: { flexDirection: 'row' },
   picture: { flexGrow: 1, minHeight: 76 },
