@@ -1,11 +1,14 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import type { ScenarioName } from '../dev/data/scenarios';
 import type { FakeDevice } from '../dev/fakes/FakeDevice';
 import { App } from '../src/App';
 import { OverlayPanel } from '../src/overlay/OverlayPanel';
 import { createStores, type Stores } from '../src/stores/createStores';
+import { createTestDevice, restartDevice } from './createTestDevice';
+import type { TestApp } from './startStores';
 
 const FRAME_MS = 16;
 
@@ -51,4 +54,21 @@ export async function renderApp(device: FakeDevice): Promise<Stores> {
   render(<Roots device={device} stores={stores} />);
   await runAndSettle(() => stores.app.startApp());
   return stores;
+}
+
+export async function renderScenario(scenario: ScenarioName): Promise<TestApp> {
+  const device = await createTestDevice(scenario);
+  return { device, stores: await renderApp(device) };
+}
+
+/** Ends the app's process and starts a new one on the same phone. */
+export async function restartApp(device: FakeDevice): Promise<void> {
+  screen.unmount();
+  await renderApp(restartDevice(device));
+}
+
+/** Opens the panel of the live session, with no app screen mounted. */
+export async function renderPanel(app: TestApp): Promise<void> {
+  render(<PanelWindow {...app} />, { wrapper: View });
+  await runAndSettle(() => app.device.openPanel());
 }

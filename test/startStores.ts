@@ -3,6 +3,7 @@ import type { ScenarioName } from '../dev/data/scenarios';
 import type { FakeDevice } from '../dev/fakes/FakeDevice';
 import { createStores, type Stores } from '../src/stores/createStores';
 import type { GameEntry } from '../src/types/game';
+import type { SessionConfig } from '../src/types/session';
 import { createTestDevice } from './createTestDevice';
 
 export interface TestApp {
@@ -77,4 +78,9 @@ export function getMessageAction(stores: Stores, label: string): () => Promise<v
 /** The number of service calls and SQL statements that contain `pattern`. */
 export function countCalls(device: FakeDevice, pattern: string): number {
   return device.recorder.calls.filter(call => call.includes(pattern)).length;
+}
+
+/** What TypeScript sent to native code for the live session. */
+export function getSessionConfig(device: FakeDevice): SessionConfig | undefined {
+  return device.durable.getState().session?.config;
 }

@@ -3,6 +3,7 @@ import {
   acceptDialogs,
   flushPromises,
   getMessageText,
+  getSessionConfig,
   launchGame,
   resumeApp,
   startStores,
@@ -62,7 +63,7 @@ test('the next session starts with the bubble where the player dragged it', asyn
   device.overlay.endSession({ bubblePosition: { x: 100, y: 62 } });
   await resumeApp(device);
   await launchGame(stores, 'Nitro Coast');
-  expect(device.durable.getState().session.config.bubblePosition).toEqual({ x: 100, y: 62 });
+  expect(getSessionConfig(device).bubblePosition).toEqual({ x: 100, y: 62 });
 });
 
 test('a summary that is delivered twice counts once', async () => {

@@ -1,6 +1,7 @@
 import {
   countCalls,
   flushPromises,
+  getSessionConfig,
   launchGame,
   resumeApp,
   startStores,
@@ -17,7 +18,7 @@ beforeEach(async () => {
 
 async function getSentPreferences() {
   await flushPromises();
-  return device.durable.getState().session.config.preferences;
+  return getSessionConfig(device).preferences;
 }
 
 test('a new bubble size reaches the live session', async () => {
