@@ -28,7 +28,7 @@ export const PERMISSION_INFO: Record<
   },
   doNotDisturb: {
     label: 'Do Not Disturb access',
-    purpose: 'Silences calls and alerts while you play',
+    purpose: 'Silences notifications while you play',
     icon: 'minus-circle-outline',
   },
   recordAudio: {
