@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { getPackageName } from '../../../dev/data/sampleApps';
 import {
   doublePressButton,
@@ -58,6 +59,13 @@ test('a failed removal shows a message and keeps the tile', async () => {
 test('only the tile of an uninstalled game is marked Missing', async () => {
   await runAndSettle(() => device.uninstallApp(getPackageName('Nitro Coast')));
   expect(screen.getByHintText('Missing')).toHaveAccessibleName('Nitro Coast');
+});
+
+test('an icon whose file was missing loads again once native code has rewritten it', async () => {
+  const tile = within(screen.getByLabelText('Rune Keep'));
+  fireEvent(tile.UNSAFE_getByType(Image), 'error');
+  await runAndSettle(() => device.changeOutsideApp({}));
+  expect(tile.getByTestId('image', { hidden: true })).toBeOnTheScreen();
 });
 
 test('Add to home screen asks Android to pin the game', async () => {
