@@ -72,7 +72,6 @@ export class AppStore {
       } finally {
         await this.stores.gallery.filterByKind(null);
         await this.stores.history.openHistory();
-        await messages.runOrLog('loadWeek', () => this.stores.history.loadWeek());
         await this.loadStoredData();
       }
     });

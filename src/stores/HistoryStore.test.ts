@@ -4,7 +4,6 @@ import { HISTORY_PAGE_SIZE } from '../constants/limits';
 /** Opens the history and returns the SQL and parameters of each statement that it ran. */
 async function recordHistoryQueries({ device, stores }) {
   const execute = jest.spyOn(device.driver, 'execute');
-  await stores.history.loadWeek();
   await stores.history.openHistory();
   const queries = [...execute.mock.calls];
   execute.mockRestore();
@@ -53,6 +52,20 @@ test('the sessions of a removed game stay in the history', async () => {
   await stores.games.removeGame(getGame(stores, 'Ember Strike'));
   await stores.history.openHistory();
   expect(stores.history.state.getState().sessions[0].gameLabel).toBe('Ember Strike');
+});
+
+test('opening the history after midnight shows the new day', async () => {
+  const { stores } = await startStores('library');
+  jest.setSystemTime(new Date('2027-01-09T00:05'));
+  await stores.history.openHistory();
+  expect(stores.history.state.getState().week.days.at(-1)).toBe('2027-01-09');
+});
+
+test('a week that cannot be read is an error, not a chart of zeros', async () => {
+  const { device, stores } = await startStores('library');
+  device.recorder.faults = { 'FROM SessionDay': 'UNKNOWN' };
+  await stores.history.openHistory();
+  expect(stores.history.state.getState().status).toBe('error');
 });
 
 test('a failed session is not listed', async () => {

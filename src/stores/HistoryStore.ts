@@ -39,13 +39,13 @@ export class HistoryStore {
 
   openHistory(): Promise<void> {
     this.sessionLimit = HISTORY_PAGE_SIZE;
-    return this.loadSessions();
+    return this.loadHistory();
   }
 
   async loadMoreSessions(): Promise<void> {
     if (this.state.getState().hasMore) {
       this.sessionLimit += HISTORY_PAGE_SIZE;
-      await this.loadSessions();
+      await this.loadHistory();
     }
   }
 
@@ -53,15 +53,16 @@ export class HistoryStore {
     return this.context.storage.captures.listSessionCaptures(sessionId);
   }
 
-  private async loadSessions(): Promise<void> {
+  private async loadHistory(): Promise<void> {
     try {
+      await this.loadWeek();
       const { records, hasMore } = await this.context.storage.sessions.listPastSessions(
         this.sessionLimit,
       );
       const sessions = reuseUnchanged(this.state.getState().sessions, records);
       this.state.setState({ status: 'ready', sessions, hasMore });
     } catch (error) {
-      this.context.messages.logFailure('listPastSessions failed.', error);
+      this.context.messages.logFailure('loadHistory failed.', error);
       this.state.setState({ status: 'error' });
     }
   }
