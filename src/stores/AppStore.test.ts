@@ -1,3 +1,4 @@
+import { createTestDevice } from '../../test/createTestDevice';
 import {
   acceptDialogs,
   flushPromises,
@@ -16,6 +17,15 @@ beforeEach(async () => {
   ({ device, stores } = await startStores('library'));
 });
 
+function getHomeState({ app, games, history, permissions }) {
+  return {
+    status: app.state.getState().status,
+    icons: games.state.getState().entries.map(game => game.iconCacheUri),
+    week: history.state.getState().week,
+    permissions: permissions.state.getState(),
+  };
+}
+
 async function readAllTables({ driver }) {
   const tables = await driver.execute("SELECT name FROM sqlite_schema WHERE type = 'table'");
   return Promise.all(
@@ -27,6 +37,20 @@ async function expectNewDatabase() {
   const freshApp = await startStores('fresh');
   expect(await readAllTables(device)).toEqual(await readAllTables(freshApp.device));
 }
+
+test('a start recovers from a failure of any one call after Retry or a resume', async () => {
+  const cleanCalls = [...device.recorder.calls];
+  for (const [index, call] of cleanCalls.entries()) {
+    const failingDevice = await createTestDevice('library');
+    failingDevice.recorder.failingCallIndex = index;
+    const app = await startStores(failingDevice);
+    if (app.stores.app.state.getState().status === 'error') {
+      await app.stores.app.startApp();
+    }
+    await resumeApp(failingDevice);
+    expect({ call, ...getHomeState(app.stores) }).toEqual({ call, ...getHomeState(stores) });
+  }
+});
 
 describe('Clear all data', () => {
   test('leaves the tables of a new installation', async () => {

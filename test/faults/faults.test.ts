@@ -5,6 +5,7 @@ import { CAPTURE_ACTIONS, DNS_ACTIONS, PANEL_ACTIONS } from './toolActions';
 
 const ACTIONS = [LAUNCHER_ACTIONS, SETTINGS_ACTIONS, PANEL_ACTIONS, DNS_ACTIONS, CAPTURE_ACTIONS];
 
+// Jest fails the suite on an unhandled rejection, so each run also checks that there is none.
 describe.each(ACTIONS.flat())('$name', action => {
   let cleanRun;
   /** One run for each service call and SQL statement of `cleanRun`, in which that call fails. */
