@@ -8,6 +8,7 @@ import {
 } from '../../test/controls';
 import { renderPanel, runAndSettle } from '../../test/renderApp';
 import { getGame, getSessionConfig, launchGame, startStores } from '../../test/startStores';
+import { TOOL_INFO } from '../constants/toolInfo';
 import { DEFAULT_CROSSHAIR } from '../types/crosshair';
 import { TOOL_KEYS } from '../types/tools';
 
@@ -108,6 +109,14 @@ describe('tools', () => {
     ]);
   });
 
+  test('Record explains the audio permission, then requests it over the game', async () => {
+    device.setPermissions({ recordAudio: false });
+    await openPanel();
+    await pressButton('Record');
+    await pressButton('Allow sound');
+    expect(device.recorder.serviceCalls).toContain('permissions.requestAudioOverGame');
+  });
+
   test('a recording shows its length on Stop and disables Screenshot', async () => {
     await openPanel();
     await pressButton('Record');
@@ -128,6 +137,16 @@ describe('system settings', () => {
     await pressButton('End session');
     expect(setBrightness.mock.calls).toEqual([[90]]);
     expect(endSession).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    [true, 'Lock brightness'],
+    [false, TOOL_INFO.brightnessLock.label],
+  ])('with the slider offered: %s, "%s" locks the brightness', async (hasSlider, label) => {
+    await stores.settings.saveTool('brightness', hasSlider);
+    await openPanel();
+    await pressControl('switch', label);
+    expect(getControl('switch', label)).toBeChecked();
   });
 
   test('a refused change returns the slider to the system value', async () => {

@@ -99,6 +99,13 @@ describe('during a session', () => {
     expect(await listSessionStates()).toEqual(['ended']);
   });
 
+  test('a tap on a Missing game leaves that session live', async () => {
+    device.uninstallApp(getPackageName('Nitro Coast'));
+    await flushPromises();
+    await launchGame(stores, 'Nitro Coast');
+    expect(await listSessionStates()).toEqual(['active']);
+  });
+
   test('launching the same game returns to it in the same session', async () => {
     await launchGame(stores, GAME);
     expect(isGameOpen()).toBe(true);
