@@ -14,11 +14,11 @@ export async function findSmallTargets(page: Page): Promise<Target[]> {
   const targets = await page
     .locator(CONTROL_SELECTOR)
     .filter({ visible: true })
-    .evaluateAll((elements: HTMLElement[]) =>
+    .evaluateAll(elements =>
       elements.map(element => ({
         name: element.ariaLabel ?? element.textContent,
-        width: element.offsetWidth,
-        height: element.offsetHeight,
+        width: Math.round(element.getBoundingClientRect().width),
+        height: Math.round(element.getBoundingClientRect().height),
       })),
     );
   return targets.filter(({ width, height }) => Math.min(width, height) < MIN_TARGET_SIZE);

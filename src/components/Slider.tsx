@@ -10,6 +10,7 @@ import { Meter } from './Meter';
 const THUMB_SIZE = 18;
 /** The horizontal padding of Android's SeekBar. */
 const TRACK_INSET = 16;
+const SEEK_BAR_HEIGHT = 18;
 
 export interface SliderProps {
   label: string;
@@ -57,7 +58,7 @@ export function Slider({
 
   return (
     <View style={styles.row}>
-      <View style={layout.fill}>
+      <View style={[layout.fill, styles.target]}>
         <View style={[layout.decoration, styles.track]}>
           <Meter fraction={fraction} height={6} color={isDisabled ? 'textMuted' : 'accent'} />
           <View
@@ -112,6 +113,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
   },
   disabledThumb: { backgroundColor: colors.textMuted },
-  input: { height: sizes.touchTarget },
+  target: { height: sizes.touchTarget, justifyContent: 'center', overflow: 'hidden' },
+  // The library ignores a larger height, so a transform stretches the input over the touch target.
+  input: { height: SEEK_BAR_HEIGHT, transform: [{ scaleY: sizes.touchTarget / SEEK_BAR_HEIGHT }] },
   value: { minWidth: 38, textAlign: 'right' },
 });

@@ -22,6 +22,11 @@ const STOP_CAUSES: Record<StopReason, string> = {
   projectionStopped: 'Android ended the screen capture.',
 };
 
+interface CaptureStoreState extends CaptureState {
+  /** Why the last recording ended by itself. Kept because Android can suppress the toast. */
+  interruptionText: string | null;
+}
+
 interface CaptureDependencies {
   gallery: GalleryStore;
   permissions: PermissionStore;
@@ -31,7 +36,8 @@ interface CaptureDependencies {
 
 /** Starts and stops captures, and mirrors the native capture state. */
 export class CaptureStore {
-  readonly state = createStore<CaptureState>(() => ({
+  readonly state = createStore<CaptureStoreState>(() => ({
+    interruptionText: null,
     status: 'idle',
     progress: { seconds: 0, bytes: 0 },
   }));
@@ -93,6 +99,10 @@ export class CaptureStore {
     );
   }
 
+  dismissInterruption(): void {
+    this.state.setState({ interruptionText: null });
+  }
+
   private runRequest(
     failureText: string,
     origin: Origin,
@@ -119,6 +129,7 @@ export class CaptureStore {
   }
 
   private finishRecording(cause: string, { capture }: RecordingStopped | RecordingError): void {
+    this.state.setState({ interruptionText: cause === STOP_CAUSES.user ? null : cause });
     const text = `${cause} ${capture ? 'The video is saved.' : 'Nothing was recorded.'}`;
     this.context.storage.log.appendEntry(text);
     this.context.messages.showMessage(text);

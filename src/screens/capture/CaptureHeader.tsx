@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { layout } from '../../components/layoutStyles';
+import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
 import { spacing } from '../../constants/theme';
@@ -21,10 +22,17 @@ const KIND_SEGMENTS = [
 export function CaptureHeader(): ReactNode {
   const { capture } = useStores();
   const isRecording = useStore(capture.state, state => isRecordingStatus(state.status));
+  const interruptionText = useStore(capture.state, state => state.interruptionText);
   return (
     <View style={layout.stack}>
       <TabHeader title="Capture" />
       <CaptureButtons />
+      {!isRecording && interruptionText !== null && (
+        <Notice
+          text={interruptionText}
+          action={{ label: 'OK', onPress: () => capture.dismissInterruption() }}
+        />
+      )}
       {isRecording ? <RecordingCard /> : <RecordingOptionsCard />}
       <KindFilter />
     </View>

@@ -57,6 +57,14 @@ describe('recording', () => {
     await answerDialog(true);
   }
 
+  test('keeps the cause of a stop that happened in another app', async () => {
+    await recordWithoutSound();
+    await runAndSettle(() => device.screen.setState({ foregroundPackage: 'com.example.notes' }));
+    await runAndSettle(() => device.capture.stopRecording('maxDuration'));
+    await runAndSettle(() => device.returnToApp());
+    expect(screen.getByText('Recording stopped at the 60 minute limit.')).toBeOnTheScreen();
+  });
+
   test('starts with the chosen options', async () => {
     const startRecording = jest.spyOn(device.services.capture, 'startRecording');
     await pressControl('radio', 'Resolution: 480p');
