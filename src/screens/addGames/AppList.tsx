@@ -1,12 +1,9 @@
 import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
+import { ScreenList } from '../../components/ScreenList';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TextButton } from '../../components/TextButton';
-import { LIST_WINDOW_SIZE } from '../../constants/limits';
-import { spacing } from '../../constants/theme';
-import { useContentStyle } from '../../hooks/useContentStyle';
 import { useStores } from '../../hooks/useStores';
 import { AppRow } from './AppRow';
 import { buildPickerItems, type PickerItem } from './buildPickerItems';
@@ -33,14 +30,14 @@ export const AppList = memo(({ query }: AppListProps): ReactNode => {
   }
 
   return (
-    <FlatList
+    <ScreenList
       data={items}
       renderItem={renderItem}
       keyExtractor={item => (typeof item === 'string' ? item : item.packageName)}
       initialNumToRender={12}
-      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useContentStyle('footer'), styles.content]}
+      bottomEdge="footer"
+      rowGap="tiny"
       ListEmptyComponent={
         apps.length === 0 ? (
           <EmptyState
@@ -72,7 +69,3 @@ function SelectAll({ packageNames }: { packageNames: string[] }): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.tiny },
-});

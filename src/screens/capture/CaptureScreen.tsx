@@ -1,10 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { ScreenList } from '../../components/ScreenList';
 import { SectionLabel } from '../../components/SectionLabel';
-import { LIST_WINDOW_SIZE } from '../../constants/limits';
 import { spacing } from '../../constants/theme';
-import { useContentStyle } from '../../hooks/useContentStyle';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useStores } from '../../hooks/useStores';
@@ -52,16 +51,15 @@ export function CaptureScreen(): ReactNode {
 
   return (
     <>
-      <FlatList
+      <ScreenList
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.captures[0].id}
         ListHeaderComponent={CaptureHeader}
         ListEmptyComponent={GalleryPlaceholder}
         initialNumToRender={4}
-        windowSize={LIST_WINDOW_SIZE}
         onEndReached={() => gallery.loadMoreCaptures()}
-        contentContainerStyle={useContentStyle('dock')}
+        bottomEdge="dock"
       />
       {menuCapture && <CaptureSheet capture={menuCapture} onClose={() => setMenuCapture(null)} />}
     </>

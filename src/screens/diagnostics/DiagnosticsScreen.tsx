@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useCallback } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -7,8 +7,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Footer } from '../../components/Footer';
 import { layout } from '../../components/layoutStyles';
 import { LoadState } from '../../components/LoadState';
+import { ScreenList } from '../../components/ScreenList';
 import { StackScreen } from '../../components/StackScreen';
-import { useContentStyle } from '../../hooks/useContentStyle';
 import { useLoadedValue } from '../../hooks/useLoadedValue';
 import { useSetting } from '../../hooks/useSetting';
 import { useStores } from '../../hooks/useStores';
@@ -27,7 +27,7 @@ export function DiagnosticsScreen(): ReactNode {
     : 'Diagnostics are off in Settings, so nothing is written.';
   return (
     <StackScreen title="Diagnostics log">
-      <FlatList
+      <ScreenList
         focusable
         data={entries}
         renderItem={renderEntry}
@@ -39,7 +39,7 @@ export function DiagnosticsScreen(): ReactNode {
             <LoadState status={status} subject="the log" onRetry={reload} />
           )
         }
-        contentContainerStyle={useContentStyle('footer')}
+        bottomEdge="footer"
       />
       {entries.length > 0 && (
         <Footer>

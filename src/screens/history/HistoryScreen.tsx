@@ -1,13 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
 import { layout } from '../../components/layoutStyles';
 import { LoadState } from '../../components/LoadState';
+import { ScreenList } from '../../components/ScreenList';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StackScreen } from '../../components/StackScreen';
-import { LIST_WINDOW_SIZE } from '../../constants/limits';
-import { useContentStyle } from '../../hooks/useContentStyle';
 import { useStores } from '../../hooks/useStores';
 import type { PastSession } from '../../types/history';
 import { GameTotals } from './GameTotals';
@@ -27,7 +26,7 @@ export function HistoryScreen(): ReactNode {
 
   return (
     <StackScreen title="Play history">
-      <FlatList
+      <ScreenList
         data={status === 'ready' ? sessions : []}
         renderItem={({ item }) => <SessionRow session={item} onPress={setOpenSession} />}
         ListHeaderComponent={status === 'ready' && sessions.length > 0 ? HistorySummary : null}
@@ -48,9 +47,8 @@ export function HistoryScreen(): ReactNode {
           )
         }
         initialNumToRender={5}
-        windowSize={LIST_WINDOW_SIZE}
         onEndReached={() => history.loadMoreSessions()}
-        contentContainerStyle={useContentStyle('screen')}
+        bottomEdge="screen"
       />
       {openSession && <SessionSheet session={openSession} onClose={() => setOpenSession(null)} />}
     </StackScreen>
