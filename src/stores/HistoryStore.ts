@@ -44,7 +44,8 @@ export class HistoryStore {
 
   async loadMoreSessions(): Promise<void> {
     if (this.state.getState().hasMore) {
-      this.sessionLimit += HISTORY_PAGE_SIZE;
+      // Each read starts at the first row, so doubling keeps the total work linear.
+      this.sessionLimit *= 2;
       await this.loadHistory();
     }
   }
