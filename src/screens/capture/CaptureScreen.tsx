@@ -55,7 +55,7 @@ export function CaptureScreen(): ReactNode {
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.captures[0].id}
-        ListHeaderComponent={CaptureHeader}
+        ListHeaderComponent={<CaptureHeader />}
         ListEmptyComponent={GalleryPlaceholder}
         initialNumToRender={4}
         onEndReached={() => gallery.loadMoreCaptures()}

@@ -29,7 +29,7 @@ export function HistoryScreen(): ReactNode {
       <ScreenList
         data={status === 'ready' ? sessions : []}
         renderItem={({ item }) => <SessionRow session={item} onPress={setOpenSession} />}
-        ListHeaderComponent={status === 'ready' && sessions.length > 0 ? HistorySummary : null}
+        ListHeaderComponent={status === 'ready' && sessions.length > 0 ? <HistorySummary /> : null}
         ListEmptyComponent={
           status === 'ready' ? (
             <EmptyState
