@@ -1,4 +1,6 @@
 const SYMBOL_PATTERN = /[™®©]/g;
+/** Hermes calls into the platform for each `normalize`, which ASCII text does not need. */
+const NON_ASCII_PATTERN = /[\u0080-\uffff]+/g;
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~\u2000-\u206f]/g;
 
@@ -19,7 +21,7 @@ const LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_SPELLINGS).join('')}]`,
 export function toSearchKey(text: string): string {
   return text
     .replace(SYMBOL_PATTERN, '')
-    .normalize('NFKD')
+    .replace(NON_ASCII_PATTERN, characters => characters.normalize('NFKD'))
     .toLowerCase()
     .replace(ACCENT_PATTERN, '')
     .replace(SEPARATOR_PATTERN, '')
