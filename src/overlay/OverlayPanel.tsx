@@ -1,17 +1,17 @@
 import { type ReactNode, useEffect } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
-import { useStore } from 'zustand';
 import { layout } from '../components/layoutStyles';
 import { paperTheme } from '../constants/paperTheme';
 import { colors, radii, spacing } from '../constants/theme';
 import { useGame } from '../hooks/useGame';
 import { useRecordFlow } from '../hooks/useRecordFlow';
 import { useResolvedProfile } from '../hooks/useResolvedProfile';
+import { type SessionInfo, useSessionInfo } from '../hooks/useSessionInfo';
 import { useSetting } from '../hooks/useSetting';
 import { StoresContext, useStores } from '../hooks/useStores';
 import type { Stores } from '../stores/createStores';
-import type { LiveSession, PanelPlacement } from '../types/session';
+import type { PanelPlacement } from '../types/session';
 import { AudioPrompt } from './AudioPrompt';
 import { LevelControls } from './LevelControls';
 import { PanelActions } from './PanelActions';
@@ -29,21 +29,25 @@ interface OverlayPanelProps extends PanelPlacement {
  * Alert, a text input, navigation or react-native-permissions.
  */
 export function OverlayPanel({ stores, edge, orientation }: OverlayPanelProps): ReactNode {
-  const session = useStore(stores.sessions.state, state => state.session);
   return (
     <StoresContext value={stores}>
       <ThemeProvider theme={paperTheme}>
-        {session && <Panel session={session} edge={edge} orientation={orientation} />}
+        <LiveSessionPanel edge={edge} orientation={orientation} />
       </ThemeProvider>
     </StoresContext>
   );
+}
+
+function LiveSessionPanel(placement: PanelPlacement): ReactNode {
+  const session = useSessionInfo();
+  return session && <Panel session={session} {...placement} />;
 }
 
 function Panel({
   session,
   edge,
   orientation,
-}: PanelPlacement & { session: LiveSession }): ReactNode {
+}: PanelPlacement & { session: SessionInfo }): ReactNode {
   const { panel } = useStores();
   const { tools } = useResolvedProfile(useGame(session.packageName));
   const [isStatsExpanded] = useSetting('showsStatsCard');
@@ -77,7 +81,7 @@ function Panel({
           ) : (
             <>
               <LevelControls tools={tools} />
-              <PanelTools session={session} tools={tools} />
+              <PanelTools sessionId={session.sessionId} tools={tools} />
               {showsStats && !isLandscape && <StatsCard />}
             </>
           )}

@@ -7,13 +7,13 @@ import { IconButton } from '../components/IconButton';
 import { layout } from '../components/layoutStyles';
 import { SessionIcon } from '../components/SessionIcon';
 import { COMPACT_FONT_SCALE, spacing } from '../constants/theme';
+import type { SessionInfo } from '../hooks/useSessionInfo';
 import { useStores } from '../hooks/useStores';
-import type { LiveSession } from '../types/session';
 import type { StatSample } from '../types/stats';
 import { formatPlayTime, formatTime } from '../utils/format';
 
 interface PanelHeaderProps {
-  session: LiveSession;
+  session: SessionInfo;
 }
 
 export function PanelHeader({ session }: PanelHeaderProps): ReactNode {
@@ -55,7 +55,7 @@ export function PanelHeader({ session }: PanelHeaderProps): ReactNode {
 }
 
 /** "42 min · 21:14 · 76%": a full-screen game hides the system's clock and battery level. */
-function describeStatus({ startedAtMs }: LiveSession, { ts, batteryPct }: StatSample): string {
+function describeStatus({ startedAtMs }: SessionInfo, { ts, batteryPct }: StatSample): string {
   const timeText = `${formatPlayTime(Math.max(0, ts - startedAtMs))} · ${formatTime(ts)}`;
   return batteryPct === null ? timeText : `${timeText} · ${batteryPct}%`;
 }

@@ -5,19 +5,18 @@ import { ToolTile } from '../components/ToolTile';
 import { TOOL_INFO } from '../constants/toolInfo';
 import { useSetting } from '../hooks/useSetting';
 import { useStores } from '../hooks/useStores';
-import type { LiveSession } from '../types/session';
 import type { SessionSwitch, ToolKey, ToolMap } from '../types/tools';
 
 type SwitchTool = SessionSwitch & ToolKey;
 
 interface PanelToolsProps {
-  session: LiveSession;
+  sessionId: string;
   tools: ToolMap;
 }
 
-export function PanelTools({ session, tools }: PanelToolsProps): ReactNode {
+export function PanelTools({ sessionId, tools }: PanelToolsProps): ReactNode {
   function renderSwitch(tool: SwitchTool): ReactNode {
-    return tools[tool] && <SwitchTile tool={tool} isOn={session.switches[tool]} />;
+    return tools[tool] && <SwitchTile tool={tool} />;
   }
 
   return (
@@ -28,7 +27,7 @@ export function PanelTools({ session, tools }: PanelToolsProps): ReactNode {
       {renderSwitch('touchLock')}
       {renderSwitch('rotationLock')}
       {renderSwitch('soundViz')}
-      {tools.netOptimizer && <OptimizerTile sessionId={session.sessionId} />}
+      {tools.netOptimizer && <OptimizerTile sessionId={sessionId} />}
       {tools.haptic && <HapticTile />}
       {/* With the slider, the lock sits beside it instead. */}
       {tools.brightnessLock && !tools.brightness && <BrightnessLockTile />}
@@ -36,8 +35,9 @@ export function PanelTools({ session, tools }: PanelToolsProps): ReactNode {
   );
 }
 
-const SwitchTile = memo(({ tool, isOn }: { tool: SwitchTool; isOn: boolean }): ReactNode => {
-  const { panel } = useStores();
+const SwitchTile = memo(({ tool }: { tool: SwitchTool }): ReactNode => {
+  const { panel, sessions } = useStores();
+  const isOn = useStore(sessions.state, state => state.session?.switches[tool] === true);
   return (
     <ToolTile {...TOOL_INFO[tool]} isOn={isOn} onChange={value => panel.setSwitch(tool, value)} />
   );

@@ -5,16 +5,16 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
 import { useGame } from '../../hooks/useGame';
+import { type SessionInfo, useSessionInfo } from '../../hooks/useSessionInfo';
 import { useStores } from '../../hooks/useStores';
 import type { GameEntry } from '../../types/game';
-import type { LiveSession } from '../../types/session';
 import { formatDay, formatPlayTime, formatTime } from '../../utils/format';
 import { HeroCard } from './HeroCard';
 
 /** The live session, else the last played game that is still installed. */
 export function HomeHero(): ReactNode {
-  const { sessions, games } = useStores();
-  const session = useStore(sessions.state, state => state.session);
+  const { games } = useStores();
+  const session = useSessionInfo();
   const lastPlayedGame = useStore(games.state, ({ entries, missingPackages }) =>
     findLastPlayed(entries.filter(game => !missingPackages.has(game.packageName))),
   );
@@ -44,7 +44,7 @@ function findLastPlayed(games: GameEntry[]): GameEntry | null {
   );
 }
 
-function LiveSessionCard({ session }: { session: LiveSession }): ReactNode {
+function LiveSessionCard({ session }: { session: SessionInfo }): ReactNode {
   const { sessions, launch } = useStores();
   const game = useGame(session.packageName);
   return (
