@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand';
 import type { InstalledApp } from '../../src/types/apps';
 import type { CaptureKind, CaptureResult } from '../../src/types/capture';
-import type { PermissionStatus } from '../../src/types/permissions';
+import { NO_PERMISSIONS, type PermissionStatus } from '../../src/types/permissions';
 import type { LiveSession, SessionConfig, SessionSummary } from '../../src/types/session';
 import type { StatSample } from '../../src/types/stats';
 import type { SystemSettings } from '../../src/types/systemSettings';
@@ -30,7 +30,7 @@ export interface SystemDialog {
   onAccept?: () => void;
 }
 
-export interface FakeSession {
+interface FakeSession {
   live: LiveSession;
   config: SessionConfig;
   systemAtStart: FakeSystemSettings;
@@ -74,15 +74,7 @@ export interface DeviceStores {
 export const INITIAL_DURABLE_STATE: DurableState = {
   installedApps: [],
   isAppListVisible: true,
-  permissions: {
-    overlay: false,
-    usageAccess: false,
-    writeSettings: false,
-    doNotDisturb: false,
-    notifications: false,
-    recordAudio: false,
-    isLowRamDevice: false,
-  },
+  permissions: NO_PERMISSIONS,
   system: {
     brightness: 40,
     isBrightnessLocked: false,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Origin } from '../types/surface';
 import { useStores } from './useStores';
 
-export interface RecordFlow {
+interface RecordFlow {
   isAudioPromptOpen: boolean;
   /** Starts a recording, or opens the audio prompt when the permission needs explaining. */
   requestRecording: () => void;

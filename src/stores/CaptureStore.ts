@@ -130,7 +130,7 @@ export class CaptureStore {
 
   private finishRecording(cause: string, { capture }: RecordingStopped | RecordingError): void {
     this.state.setState({ interruptionText: cause === STOP_CAUSES.user ? null : cause });
-    const text = `${cause} ${capture ? 'The video is saved.' : 'Nothing was recorded.'}`;
+    const text = `${cause} ${capture ? 'The video is saved.' : 'No video was saved to the gallery.'}`;
     this.context.storage.log.appendEntry(text);
     this.context.messages.showMessage(text);
     this.stores.gallery.importNewCapture();

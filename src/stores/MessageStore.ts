@@ -6,12 +6,12 @@ import { type ErrorCode, getErrorCode } from '../types/errors';
 import type { Origin } from '../types/surface';
 import type { SurfaceStore } from './SurfaceStore';
 
-export interface MessageAction {
+interface MessageAction {
   label: string;
   onPress: () => void;
 }
 
-export interface Message {
+interface Message {
   id: number;
   text: string;
   surface: Origin;

@@ -1,19 +1,16 @@
 import { createStore } from 'zustand';
-import type { Permission, PermissionStatus, SettingsPage } from '../types/permissions';
+import {
+  NO_PERMISSIONS,
+  type Permission,
+  type PermissionStatus,
+  type SettingsPage,
+} from '../types/permissions';
 import type { Origin } from '../types/surface';
 import { SingleFlight } from '../utils/concurrency';
 import type { StoreContext } from './StoreContext';
 
 export class PermissionStore {
-  readonly state = createStore<PermissionStatus>(() => ({
-    overlay: false,
-    usageAccess: false,
-    writeSettings: false,
-    doNotDisturb: false,
-    notifications: false,
-    recordAudio: false,
-    isLowRamDevice: false,
-  }));
+  readonly state = createStore<PermissionStatus>(() => NO_PERMISSIONS);
   private readonly dialogRequest = new SingleFlight();
   private readonly pageRequest = new SingleFlight();
 

@@ -31,7 +31,7 @@ export const captureStatusSchema = v.picklist([
   'recording',
   'stopping',
 ]);
-export type CaptureStatus = v.InferOutput<typeof captureStatusSchema>;
+type CaptureStatus = v.InferOutput<typeof captureStatusSchema>;
 
 export function isRecordingStatus(status: CaptureStatus): boolean {
   return status === 'recording' || status === 'stopping';

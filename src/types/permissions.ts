@@ -13,6 +13,16 @@ export const permissionStatusSchema = v.object({
 export type PermissionStatus = v.InferOutput<typeof permissionStatusSchema>;
 export type Permission = Exclude<keyof PermissionStatus, 'isLowRamDevice'>;
 
+export const NO_PERMISSIONS: PermissionStatus = {
+  overlay: false,
+  usageAccess: false,
+  writeSettings: false,
+  doNotDisturb: false,
+  notifications: false,
+  recordAudio: false,
+  isLowRamDevice: false,
+};
+
 /** A permission that Android grants through a dialog instead of a settings page. */
 export type RuntimePermission = 'notifications' | 'recordAudio';
 

@@ -30,7 +30,7 @@ export const hudLayersSchema = v.object({
   crosshair: v.boolean(),
   soundViz: v.boolean(),
 });
-export type HudLayers = v.InferOutput<typeof hudLayersSchema>;
+type HudLayers = v.InferOutput<typeof hudLayersSchema>;
 export type HudLayer = keyof HudLayers;
 
 /** The on/off state of a live session. */

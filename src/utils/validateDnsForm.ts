@@ -4,7 +4,7 @@ import { ipv4Schema } from '../types/primitives';
 import type { DnsServer } from '../types/vpn';
 
 export type DnsForm = Record<keyof DnsServer, string>;
-export type DnsFormErrors = Partial<DnsForm>;
+type DnsFormErrors = Partial<DnsForm>;
 
 interface DnsFormResult {
   /** Null when `errors` has an entry. */

@@ -24,7 +24,7 @@ interface RunOptions {
   expectedOutcome?: unknown;
 }
 
-export interface ActionRun {
+interface ActionRun {
   calls: string[];
   /** The messages and error states that the player sees after the tap. */
   feedback: string[];
