@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COMPACT_FONT_SCALE, spacing } from '../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
+import { useCompactFontScale } from '../hooks/useCompactFontScale';
 
 interface ButtonRowProps extends PropsWithChildren {
   /** The width that the longest label needs at font scale 1. */
@@ -9,7 +10,7 @@ interface ButtonRowProps extends PropsWithChildren {
 
 /** Buttons of equal width, which stack when their labels would not fit side by side. */
 export function ButtonRow({ children, minButtonWidth = 100 }: ButtonRowProps): ReactNode {
-  const flexBasis = minButtonWidth * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
+  const flexBasis = minButtonWidth * useCompactFontScale();
   return (
     <View style={styles.row}>
       {Children.map(

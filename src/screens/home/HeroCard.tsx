@@ -6,8 +6,12 @@ import { GameIcon } from '../../components/GameIcon';
 import { Glow } from '../../components/Glow';
 import { layout } from '../../components/layoutStyles';
 import { colors, spacing } from '../../constants/theme';
+import { useCompactFontScale } from '../../hooks/useCompactFontScale';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { GameEntry } from '../../types/game';
+
+/** The width of one button in landscape, so that two stack and leave room for the title. */
+const ACTION_COLUMN_WIDTH = 140;
 
 interface HeroCardProps extends PropsWithChildren {
   /** Undefined when the game was removed during its session. */
@@ -19,6 +23,7 @@ interface HeroCardProps extends PropsWithChildren {
 
 export function HeroCard({ game, overline, title, detail, children }: HeroCardProps): ReactNode {
   const { isLandscape } = useScreenLayout();
+  const actionWidth = ACTION_COLUMN_WIDTH * useCompactFontScale();
   return (
     <Card variant="hero">
       <Glow color={game?.accentColor ?? colors.accent} opacity={0.45} origin="topLeft" />
@@ -35,7 +40,7 @@ export function HeroCard({ game, overline, title, detail, children }: HeroCardPr
             </AppText>
           </View>
         </View>
-        <View style={isLandscape && styles.actionColumn}>{children}</View>
+        <View style={isLandscape && { width: actionWidth }}>{children}</View>
       </View>
     </Card>
   );
@@ -44,6 +49,5 @@ export function HeroCard({ game, overline, title, detail, children }: HeroCardPr
 const styles = StyleSheet.create({
   content: { padding: spacing.gutter, gap: 18 },
   compactContent: { padding: spacing.large },
-  actionColumn: { minWidth: 140 },
   text: { flex: 1, gap: 2 },
 });
