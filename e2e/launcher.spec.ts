@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/test';
+import { VIEWPORTS } from './support/viewports';
+
+/** Above the 300 ms that start a drag, and below the 500 ms limit of a tap gesture. */
+const SHORT_HOLD_MS = 400;
 
 /** Labels in reading order. The grid positions its tiles with transforms, not by DOM order. */
 function getTileLabels(page: Page) {
@@ -72,6 +76,36 @@ test('a long press that returns to its own tile does not launch the game', async
   await phone.dragTo(tile, tile);
   await phone.tapButtons('Menu for Nitro Coast');
   await expect(phone.getText('Not played yet')).toBeVisible();
+});
+
+test('a release just after the drag starts does not launch the game', async ({ phone }) => {
+  await phone.openScenario('unplayed');
+  await phone.getControl('button', 'Nitro Coast').click({ delay: SHORT_HOLD_MS });
+  await phone.tapButtons('Menu for Nitro Coast');
+  await expect(phone.getText('Not played yet')).toBeVisible();
+});
+
+test('a tile returns to its size when a scroll cancels the touch', async ({ phone, page }) => {
+  await phone.openScenario('unplayed');
+  const icon = phone.getControl('button', 'Nitro Coast').getByTestId('image');
+  await icon.hover();
+  const { x, y, width } = (await icon.boundingBox())!;
+  const getIconWidth = async () => (await icon.boundingBox())!.width;
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + width / 2, y: y + width / 2 }],
+  });
+  await expect.poll(getIconWidth).toBeLessThan(width - 1);
+  await browser.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+  await expect.poll(getIconWidth).toBeCloseTo(width);
+});
+
+test('the live session leaves room for its title in landscape', async ({ phone, page }) => {
+  await page.setViewportSize(VIEWPORTS.landscape);
+  await phone.openScenario('library');
+  await phone.tapButtons('Play', 'Leave game');
+  expect((await phone.getText('Playing now').boundingBox())!.width).toBeGreaterThan(120);
 });
 
 test('a reorder that cannot be saved shows the stored order', async ({ phone, page }) => {

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import Sortable, { useItemContext } from 'react-native-sortables';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { GameIcon } from '../../components/GameIcon';
@@ -32,9 +32,17 @@ export const GameTile = memo(({ game, onOpenMenu }: GameTileProps): ReactNode =>
   const { games, launch } = useStores();
   const isMissing = useStore(games.state, state => state.missingPackages.has(game.packageName));
   const isLaunching = useStore(launch.state, state => state.launchingGameId === game.id);
-  const { pressStyle, onPressIn, onPressOut } = usePressScale(motion.tilePressScale);
+  const { activationAnimationProgress } = useItemContext();
+  const { pressStyle, ...pressHandlers } = usePressScale(motion.tilePressScale);
   const lastPlayedText = game.lastPlayedAt === null ? 'Not played' : formatDay(game.lastPlayedAt);
   const statusText = isMissing ? 'Missing' : lastPlayedText;
+
+  function handleTap(): void {
+    // A tap can last 500 ms, which is longer than the delay that starts a drag.
+    if (activationAnimationProgress.get() === 0) {
+      launch.launchGame(game);
+    }
+  }
 
   function handleAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === 'activate') {
@@ -55,20 +63,21 @@ export const GameTile = memo(({ game, onOpenMenu }: GameTileProps): ReactNode =>
           accessibilityHint={statusText}
           accessibilityActions={TILE_ACTIONS}
           onAccessibilityAction={handleAction}
-          onTap={() => launch.launchGame(game)}
-          onTouchesDown={onPressIn}
-          onTouchesUp={onPressOut}
+          onTap={handleTap}
         >
-          <Animated.View style={[styles.icon, pressStyle]}>
-            <GameIcon uri={game.iconCacheUri} size={sizes.tileIcon} isGreyedOut={isMissing} />
-            {isLaunching && (
-              <ActivityIndicator
-                aria-label="Starting"
-                style={[layout.decoration, styles.spinner]}
-              />
-            )}
-          </Animated.View>
-          <TileLabel text={game.label} color={isMissing ? 'textMuted' : 'text'} />
+          {/* Only for press feedback: Sortable.Touchable does not report a cancelled touch. */}
+          <Pressable accessible={false} tabIndex={-1} {...pressHandlers}>
+            <Animated.View style={[styles.icon, pressStyle]}>
+              <GameIcon uri={game.iconCacheUri} size={sizes.tileIcon} isGreyedOut={isMissing} />
+              {isLaunching && (
+                <ActivityIndicator
+                  aria-label="Starting"
+                  style={[layout.decoration, styles.spinner]}
+                />
+              )}
+            </Animated.View>
+            <TileLabel text={game.label} color={isMissing ? 'textMuted' : 'text'} />
+          </Pressable>
         </Sortable.Touchable>
         <Sortable.Touchable
           accessible
