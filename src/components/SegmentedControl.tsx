@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { layout } from './layoutStyles';
@@ -15,7 +15,11 @@ interface SegmentedControlProps<T> {
   segments: readonly Segment<T>[];
   value: T;
   onChange: (value: T) => void;
-  style?: StyleProp<ViewStyle>;
+  /**
+   * Slightly more than the labels need at font scale 1. Yoga measures a row of growing children as
+   * its minimum width while they fit in it, and otherwise as the whole line.
+   */
+  minWidth: number;
 }
 
 export function SegmentedControl<T>({
@@ -23,10 +27,10 @@ export function SegmentedControl<T>({
   segments,
   value,
   onChange,
-  style,
+  minWidth,
 }: SegmentedControlProps<T>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, { minWidth }]}>
       {segments.map(segment => {
         const isSelected = segment.value === value;
         return (
@@ -58,6 +62,7 @@ export function SegmentedControl<T>({
 
 const styles = StyleSheet.create({
   group: {
+    flexGrow: 1,
     flexDirection: 'row',
     paddingHorizontal: spacing.tiny,
     borderRadius: radii.control,

@@ -56,7 +56,7 @@ function KindFilter(): ReactNode {
         segments={KIND_SEGMENTS}
         value={kind}
         onChange={newKind => gallery.filterByKind(newKind)}
-        style={styles.kinds}
+        minWidth={208}
       />
     </View>
   );
@@ -64,5 +64,4 @@ function KindFilter(): ReactNode {
 
 const styles = StyleSheet.create({
   filter: { flexWrap: 'wrap', columnGap: 36, paddingTop: spacing.medium },
-  kinds: { flexGrow: 1 },
 });

@@ -35,21 +35,21 @@ export function RecordingOptionsCard(): ReactNode {
           segments={RESOLUTIONS}
           value={options.resolution}
           onChange={resolution => settings.saveRecordingOptions({ resolution })}
-          style={styles.control}
+          minWidth={166}
         />
         <SegmentedControl
           label="Frame rate"
           segments={FRAME_RATES}
           value={options.fps}
           onChange={fps => settings.saveRecordingOptions({ fps })}
-          style={styles.control}
+          minWidth={118}
         />
         <SegmentedControl
           label="Orientation"
           segments={ORIENTATIONS}
           value={options.orientation}
           onChange={orientation => settings.saveRecordingOptions({ orientation })}
-          style={styles.control}
+          minWidth={206}
         />
       </View>
       <ToggleRow
@@ -77,5 +77,4 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.tiny,
     paddingTop: 6,
   },
-  control: { flexGrow: 1 },
 });

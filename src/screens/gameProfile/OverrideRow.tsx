@@ -45,7 +45,7 @@ export function OverrideRow<T>({
         segments={[{ value: undefined, label: 'Default' }, ...segments]}
         value={override}
         onChange={onChange}
-        style={styles.control}
+        minWidth={172}
       />
     </View>
   );
@@ -61,5 +61,4 @@ const styles = StyleSheet.create({
   },
   // The title takes the spare width of a shared line; the control fills a line of its own.
   title: { flexGrow: 100, flexShrink: 1 },
-  control: { flexGrow: 1, minWidth: 172 },
 });
