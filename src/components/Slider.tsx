@@ -37,6 +37,7 @@ export function Slider({
   const [draftValue, setDraftValue] = useState<number | null>(null);
   const isDragging = useRef(false);
   const shownValue = draftValue ?? value;
+  const valueText = `${shownValue}${unit}`;
   const fraction = (shownValue - range.min) / (range.max - range.min);
 
   async function commitValue(newValue: number): Promise<void> {
@@ -71,6 +72,8 @@ export function Slider({
         </View>
         <NativeSlider
           accessibilityLabel={label}
+          // SeekBar ignores the aria-value props and reports only a share of its range.
+          accessibilityValue={{ text: valueText }}
           aria-valuemin={range.min}
           aria-valuemax={range.max}
           aria-valuenow={shownValue}
@@ -95,7 +98,7 @@ export function Slider({
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.value}
       >
-        {`${shownValue}${unit}`}
+        {valueText}
       </AppText>
     </View>
   );

@@ -17,7 +17,8 @@ export function PanelMessage(): ReactNode {
   );
   return (
     message && (
-      <View role="alert" aria-live="polite" style={styles.message}>
+      // Fabric flattens a layout-only view, even when it is a live region.
+      <View collapsable={false} role="alert" aria-live="polite" style={styles.message}>
         <Notice
           icon="information-outline"
           text={message.text}

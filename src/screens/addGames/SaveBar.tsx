@@ -22,7 +22,7 @@ export function SaveBar(): ReactNode {
   return (
     <Footer>
       <View style={layout.row}>
-        <AppText variant="rowStrong" aria-live="polite" style={layout.fill}>
+        <AppText variant="rowStrong" accessibilityLiveRegion="polite" style={layout.fill}>
           {`${selection.size} selected`}
         </AppText>
         <Button label="Save" onPress={saveAndExit} style={styles.save} />

@@ -52,7 +52,7 @@ export function FormField({
         render={renderSheetInput}
         outlineStyle={styles.outline}
       />
-      <AppText variant="detail" color="error" aria-live="polite" style={styles.error}>
+      <AppText variant="detail" color="error" accessibilityLiveRegion="polite" style={styles.error}>
         {error}
       </AppText>
     </View>
