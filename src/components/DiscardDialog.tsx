@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { colors, radii, spacing, typography } from '../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { useHideScreens } from './SheetHost';
 
 interface DiscardDialogProps {
   onDiscard: () => void;
@@ -12,6 +13,9 @@ interface DiscardDialogProps {
 }
 
 export function DiscardDialog({ onDiscard, onKeepEditing }: DiscardDialogProps): ReactNode {
+  useHideScreens();
+  // An edge-to-edge window does not resize, so the keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Dialog visible onDismiss={onKeepEditing} style={styles.dialog}>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { radii, sizes, spacing } from '../constants/theme';
@@ -14,6 +14,14 @@ export function MessageSnackbar(): ReactNode {
   const { messages } = useStores();
   const message = useStore(messages.state, state => state.message);
   const { dockTop, gutter } = useScreenLayout();
+
+  // An edge-to-edge window does not resize, so the keyboard would cover the message.
+  useEffect(() => {
+    if (message?.surface === 'app') {
+      Keyboard.dismiss();
+    }
+  }, [message]);
+
   if (message?.surface !== 'app') {
     return null;
   }

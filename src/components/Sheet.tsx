@@ -2,20 +2,14 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {
-  type PropsWithChildren,
-  type ReactNode,
-  useContext,
-  useEffect,
-  useEffectEvent,
-} from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { colors, motion, radii, sizes, spacing } from '../constants/theme';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { layout } from './layoutStyles';
-import { SheetHostContext } from './SheetHost';
+import { useHideScreens } from './SheetHost';
 
 interface SheetProps extends PropsWithChildren {
   label: string;
@@ -23,13 +17,20 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Set to false when `onClose` may keep the sheet open. */
   closesOnSwipe?: boolean;
+  /** Hides the sheet from screen readers while a dialog is above it. */
+  isCovered?: boolean;
 }
 
 /** A bottom sheet that is open while it is mounted. Its children have no navigation context. */
-export function Sheet({ label, onClose, closesOnSwipe = true, children }: SheetProps): ReactNode {
+export function Sheet({
+  label,
+  onClose,
+  closesOnSwipe = true,
+  isCovered,
+  children,
+}: SheetProps): ReactNode {
   const { insets, gutter } = useScreenLayout();
-  const registerSheet = useContext(SheetHostContext);
-  useEffect(registerSheet, [registerSheet]);
+  useHideScreens();
 
   const handleBack = useEffectEvent(() => {
     onClose();
@@ -45,6 +46,7 @@ export function Sheet({ label, onClose, closesOnSwipe = true, children }: SheetP
       <Animated.View
         role="dialog"
         aria-modal
+        aria-hidden={isCovered}
         aria-label={label}
         entering={FadeIn.duration(motion.fadeMs)}
         exiting={FadeOut.duration(motion.fadeMs)}

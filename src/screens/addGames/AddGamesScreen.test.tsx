@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   doublePressButton,
   getControl,
@@ -75,6 +76,14 @@ test('Android Back asks before it discards a selection', async () => {
   await pressAndroidBack();
   await pressButton('Discard');
   expect(screen.getByText('No games yet')).toBeOnTheScreen();
+});
+
+test('the discard dialog closes the keyboard that would cover it', async () => {
+  await openPicker('empty');
+  await pressControl('checkbox', 'Rune Keep');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await pressButton('Back');
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('a search without a match says so', async () => {

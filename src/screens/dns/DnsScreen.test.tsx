@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   doublePressButton,
   getControl,
@@ -135,6 +136,18 @@ describe('custom server form', () => {
     device.recorder.faults = { 'INTO DnsProfile': 'UNKNOWN' };
     await saveAddress('192.168.1.1');
     expect(screen.getByLabelText('Primary address')).toHaveDisplayValue('192.168.1.1');
+  });
+
+  test('a failed Save closes the keyboard that would cover its message', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    device.recorder.faults = { 'INTO DnsProfile': 'UNKNOWN' };
+    await saveAddress('192.168.1.1');
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('the discard dialog hides the form from screen readers', async () => {
+    await pressAndroidBack();
+    expect(screen.queryByLabelText('Primary address')).toBeNull();
   });
 
   test('Android Back asks, then closes the sheet and not the screen', async () => {

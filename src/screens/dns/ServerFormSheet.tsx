@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -62,17 +62,13 @@ export function ServerFormSheet({ profile, onClose }: ServerFormSheetProps): Rea
     }
   }
 
-  function confirmDiscard(): void {
-    Keyboard.dismiss();
-    setIsConfirmingDiscard(true);
-  }
-
   return (
     <>
       <Sheet
         label={title}
         closesOnSwipe={!hasChanges}
-        onClose={hasChanges ? confirmDiscard : onClose}
+        isCovered={isConfirmingDiscard}
+        onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
       >
         <AppText role="heading" variant="title">
           {title}
