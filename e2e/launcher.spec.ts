@@ -187,3 +187,21 @@ test('a shortcut starts its game on a cold start', async ({ phone, page }) => {
   await page.goto('/?scenario=unplayed&shortcut=com.example.runekeep');
   await expect(phone.getText(/^Rune Keep \(simulated\)/)).toBeVisible({ timeout: 90_000 });
 });
+
+for (const [tabName, title] of [
+  ['Games', 'My Games'],
+  ['Capture', 'Capture'],
+]) {
+  test(`a second tap on the ${tabName} tab scrolls to the top`, async ({ phone, page }) => {
+    await phone.openScenario('large');
+    await phone.tapControl('tab', tabName);
+    const heading = phone.getControl('heading', title);
+    await heading.hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 600);
+      await expect(heading).not.toBeInViewport({ timeout: 500 });
+    }).toPass();
+    await phone.tapControl('tab', tabName);
+    await expect(heading).toBeInViewport();
+  });
+}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 import { LIST_WINDOW_SIZE } from '../constants/limits';
 import { spacing } from '../constants/theme';
@@ -10,6 +10,7 @@ const SEPARATORS = {
 };
 
 interface ScreenListProps<Item> extends FlatListProps<Item> {
+  ref?: Ref<FlatList<Item>>;
   bottomEdge: BottomEdge;
   rowGap?: keyof typeof SEPARATORS;
   /** An element, because FlatList renders a component type again whenever its window moves. */

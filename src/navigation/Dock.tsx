@@ -21,6 +21,13 @@ const TABS: { name: keyof TabRoutes; label: string; icon: IconName }[] = [
 export function Dock({ state, navigation }: BottomTabBarProps): ReactNode {
   const { dockHeight, dockBottom, dockTop, contentWidth, isLandscape } = useScreenLayout();
   const width = Math.min(contentWidth, isLandscape ? 500 : 332);
+  const selectedRoute = state.routes[state.index];
+
+  /** `useScrollToTop` listens to this event. */
+  function reselectTab(): void {
+    navigation.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true });
+  }
+
   return (
     <>
       <EdgeFade height={dockTop + spacing.gutter} />
@@ -33,7 +40,7 @@ export function Dock({ state, navigation }: BottomTabBarProps): ReactNode {
         ]}
       >
         {TABS.map(({ name, label, icon }) => {
-          const isSelected = state.routes[state.index].name === name;
+          const isSelected = selectedRoute.name === name;
           const color = isSelected ? 'accent' : 'textMuted';
           return (
             <SpringPressable
@@ -41,7 +48,7 @@ export function Dock({ state, navigation }: BottomTabBarProps): ReactNode {
               role="tab"
               label={label}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={isSelected ? reselectTab : () => navigation.navigate(name)}
               pressedScale={motion.tilePressScale}
               style={[
                 layout.center,

@@ -1,5 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type FlatList, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -21,6 +22,8 @@ export function CaptureScreen(): ReactNode {
   const { isLandscape, contentWidth } = useScreenLayout();
   const isVisible = useIsScreenVisible();
   const [menuCapture, setMenuCapture] = useState<CaptureFile | null>(null);
+  const listRef = useRef<FlatList<GalleryRow>>(null);
+  useScrollToTop(listRef);
   const columnCount = isLandscape ? 3 : 2;
   const cardWidth = (contentWidth - (columnCount - 1) * spacing.medium) / columnCount;
   const rows = useMemo(() => buildGalleryRows(captures, columnCount), [captures, columnCount]);
@@ -52,6 +55,7 @@ export function CaptureScreen(): ReactNode {
   return (
     <>
       <ScreenList
+        ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.captures[0].id}

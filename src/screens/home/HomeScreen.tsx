@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -25,6 +25,7 @@ export function HomeScreen(): ReactNode {
   const { isLandscape } = useScreenLayout();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [tileLimit, setTileLimit] = useState(TILE_PAGE_SIZE);
+  useScrollToTop(scrollRef);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
