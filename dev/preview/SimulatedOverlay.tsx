@@ -31,16 +31,17 @@ export function SimulatedOverlay({
   const { switches } = session.live;
   const { preferences, bubblePosition } = session.config;
   const edge = bubblePosition.x < 50 ? 'left' : 'right';
+  const areEdgesCovered = isPanelOpen && orientation === 'landscape';
   const isLocked = switches.touchLock || switches.idleMode;
   return (
     <>
       {switches.crosshair && <CrosshairView drawing={preferences.crosshair} />}
-      {switches.meterInfo && (
+      {switches.meterInfo && !areEdgesCovered && (
         <p className="meter-strip" data-testid="meter-strip">
           <b>60</b> FPS est. <b>5.1/8</b> GB <b>76</b> % <b>36</b> °C
         </p>
       )}
-      {switches.soundViz && (
+      {switches.soundViz && !areEdgesCovered && (
         <div className="sound-bars" data-testid="sound-bars">
           {BAR_HEIGHTS.map((height, index) => (
             <span key={index} style={{ height }} />
