@@ -78,7 +78,7 @@ interface PanelActionProps {
   onPress: () => void;
 }
 
-/** Narrower than Button, so that three fit in one row. The label wraps under the icon if needed. */
+/** Narrower than Button, so that three fit in one row. */
 function PanelAction({
   icon,
   iconColor,
@@ -116,17 +116,14 @@ const styles = StyleSheet.create({
   action: {
     flex: 1,
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'center',
-    columnGap: spacing.tiny,
+    paddingVertical: 6,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.controlBorder,
     backgroundColor: colors.control,
   },
   destructive: { borderStyle: 'dashed', borderColor: colors.error, backgroundColor: colors.card },
-  label: { flexShrink: 1, fontWeight: '700' },
+  label: { fontWeight: '700' },
 });

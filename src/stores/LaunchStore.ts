@@ -95,6 +95,7 @@ export class LaunchStore {
     if (this.state.getState().launchingGameId !== null) {
       return;
     }
+    this.context.messages.clearMessage();
     this.state.setState({ prompt: null, launchingGameId: game.id });
     try {
       if (await this.stores.games.isStillMissing(game.packageName)) {

@@ -8,16 +8,14 @@ import Sortable, {
   type SortableGridRenderItem,
 } from 'react-native-sortables';
 import { useStore } from 'zustand';
-import { AppText } from '../../components/AppText';
-import { SectionLabel } from '../../components/SectionLabel';
 import { COMPACT_FONT_SCALE, motion, spacing } from '../../constants/theme';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useStores } from '../../hooks/useStores';
 import type { GameEntry } from '../../types/game';
-import { formatCount } from '../../utils/format';
 import { AddTile } from './AddTile';
 import { GameMenuSheet } from './GameMenuSheet';
 import { GameTile } from './GameTile';
+import { GridHeader } from './GridHeader';
 
 const ADD_ITEM = { id: 'add' } as const;
 type GridItem = GameEntry | typeof ADD_ITEM;
@@ -63,16 +61,7 @@ export function GameGrid({ scrollRef, tileLimit }: GameGridProps): ReactNode {
 
   return (
     <>
-      <SectionLabel
-        title={formatCount(entries.length, 'game')}
-        trailing={
-          entries.length > 1 && (
-            <AppText variant="caption" color="textMuted">
-              Hold to reorder
-            </AppText>
-          )
-        }
-      />
+      <GridHeader gameCount={entries.length} />
       <View style={styles.grid}>
         <Sortable.Grid
           // The grid keeps its own order, so it remounts to show the stored one after a failed save.

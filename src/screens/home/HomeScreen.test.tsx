@@ -99,3 +99,9 @@ describe('during a session', () => {
     expect(screen.getByText('Last played')).toBeOnTheScreen();
   });
 });
+
+test('a long grid offers the picker above its first row', async () => {
+  await renderScenario('large');
+  await pressButton('Add more');
+  expect(screen.getByText('200 selected')).toBeOnTheScreen();
+});

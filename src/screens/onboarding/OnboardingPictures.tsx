@@ -23,15 +23,15 @@ const CROSSHAIR = buildCrosshairDrawing({
 
 export function LauncherPicture(): ReactNode {
   return (
-    <View style={[layout.decoration, layout.row, layout.center]}>
-      <Scenery palette="lagoon" />
+    <View style={[layout.decoration, layout.row, layout.center, styles.backdrop]}>
+      <Glow color={colors.accent} opacity={0.35} origin="center" />
       {GAME_ICONS.map((icon, index) => (
         <View
           key={icon}
           style={[layout.center, styles.game, { backgroundColor: ILLUSTRATION_COLORS[index] }]}
         >
           <Glow color={colors.text} opacity={0.45} origin="topLeft" />
-          <Icon name={icon} color="text" size={30} />
+          <Icon name={icon} color="text" size={28} />
         </View>
       ))}
     </View>
@@ -61,6 +61,7 @@ export function CapturePicture(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  game: { width: '18%', aspectRatio: 1, borderRadius: radii.card, overflow: 'hidden' },
+  backdrop: { backgroundColor: colors.accentFill },
+  game: { width: '18%', aspectRatio: 1, borderRadius: radii.control, overflow: 'hidden' },
   bubble: { position: 'absolute', left: spacing.large, top: spacing.gutter },
 });
