@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COMPACT_FONT_SCALE, spacing } from '../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 
 interface GridProps extends PropsWithChildren {
   /** Makes the cells one radio group with this name. */
@@ -9,7 +10,7 @@ interface GridProps extends PropsWithChildren {
 
 /** Four equal columns, or three with large text. */
 export function Grid({ radioGroupLabel, children }: GridProps): ReactNode {
-  const hasLargeText = useWindowDimensions().fontScale >= COMPACT_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   return (
     <View
       role={radioGroupLabel ? 'radiogroup' : undefined}

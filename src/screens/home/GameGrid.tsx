@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, {
@@ -8,7 +8,8 @@ import Sortable, {
   type SortableGridRenderItem,
 } from 'react-native-sortables';
 import { useStore } from 'zustand';
-import { COMPACT_FONT_SCALE, motion, spacing } from '../../constants/theme';
+import { motion, spacing } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useStores } from '../../hooks/useStores';
 import type { GameEntry } from '../../types/game';
@@ -30,7 +31,7 @@ export function GameGrid({ scrollRef, tileLimit }: GameGridProps): ReactNode {
   const { games } = useStores();
   const entries = useStore(games.state, state => state.entries);
   const { isLandscape, dockTop } = useScreenLayout();
-  const hasLargeText = useWindowDimensions().fontScale >= COMPACT_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const [menuGame, setMenuGame] = useState<GameEntry | null>(null);
   const [failedMoveCount, setFailedMoveCount] = useState(0);
 
