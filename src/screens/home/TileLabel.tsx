@@ -2,6 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { type ColorName, COMPACT_FONT_SCALE } from '../../constants/theme';
+import { useCompactFontScale } from '../../hooks/useCompactFontScale';
+
+/** Keeps a gap between the long labels of adjacent tiles, at font scale 1. */
+const MAX_WIDTH = 88;
 
 interface TileLabelProps {
   text: string;
@@ -9,6 +13,7 @@ interface TileLabelProps {
 }
 
 export function TileLabel({ text, color }: TileLabelProps): ReactNode {
+  const maxWidth = MAX_WIDTH * useCompactFontScale();
   return (
     <AppText
       variant="caption"
@@ -16,7 +21,7 @@ export function TileLabel({ text, color }: TileLabelProps): ReactNode {
       isCentered
       numberOfLines={1}
       maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      style={styles.label}
+      style={[styles.label, { maxWidth }]}
     >
       {text}
     </AppText>
@@ -24,5 +29,5 @@ export function TileLabel({ text, color }: TileLabelProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { paddingTop: 7, paddingHorizontal: 3, maxWidth: 88, alignSelf: 'center', width: '100%' },
+  label: { paddingTop: 7, paddingHorizontal: 3, alignSelf: 'center', width: '100%' },
 });
