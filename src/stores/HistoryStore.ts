@@ -39,14 +39,17 @@ export class HistoryStore {
 
   openHistory(): Promise<void> {
     this.sessionLimit = HISTORY_PAGE_SIZE;
-    return this.loadHistory();
+    return this.runOrShowError(async () => {
+      await this.loadWeek();
+      await this.loadSessions();
+    });
   }
 
   async loadMoreSessions(): Promise<void> {
     if (this.state.getState().hasMore) {
       // Each read starts at the first row, so doubling keeps the total work linear.
       this.sessionLimit *= 2;
-      await this.loadHistory();
+      await this.runOrShowError(() => this.loadSessions());
     }
   }
 
@@ -54,16 +57,19 @@ export class HistoryStore {
     return this.context.storage.captures.listSessionCaptures(sessionId);
   }
 
-  private async loadHistory(): Promise<void> {
+  private async loadSessions(): Promise<void> {
+    const { records, hasMore } = await this.context.storage.sessions.listPastSessions(
+      this.sessionLimit,
+    );
+    const sessions = reuseUnchanged(this.state.getState().sessions, records);
+    this.state.setState({ status: 'ready', sessions, hasMore });
+  }
+
+  private async runOrShowError(load: () => Promise<void>): Promise<void> {
     try {
-      await this.loadWeek();
-      const { records, hasMore } = await this.context.storage.sessions.listPastSessions(
-        this.sessionLimit,
-      );
-      const sessions = reuseUnchanged(this.state.getState().sessions, records);
-      this.state.setState({ status: 'ready', sessions, hasMore });
+      await load();
     } catch (error) {
-      this.context.messages.logFailure('loadHistory failed.', error);
+      this.context.messages.logFailure('History query failed.', error);
       this.state.setState({ status: 'error' });
     }
   }
