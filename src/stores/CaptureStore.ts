@@ -128,9 +128,10 @@ export class CaptureStore {
     return `Recording without ${lacksMic ? 'the microphone' : 'game sound'}: Android didn’t provide it.`;
   }
 
-  private finishRecording(cause: string, { capture }: RecordingStopped | RecordingError): void {
-    this.state.setState({ interruptionText: cause === STOP_CAUSES.user ? null : cause });
-    const text = `${cause} ${capture ? 'The video is saved.' : 'No video was saved to the gallery.'}`;
+  private finishRecording(cause: string, event: RecordingStopped | RecordingError): void {
+    const isRequested = 'reason' in event && event.reason === 'user';
+    this.state.setState({ interruptionText: isRequested ? null : cause });
+    const text = `${cause} ${event.capture ? 'The video is saved.' : 'No video was saved to the gallery.'}`;
     this.context.storage.log.appendEntry(text);
     this.context.messages.showMessage(text);
     this.stores.gallery.importNewCapture();
